@@ -1,0 +1,3 @@
+export const LANGUAGES = ['en', 'ko', 'zh'];
+
+export const DEFAULT_LANGUAGE = 'en';

@@ -1,0 +1,51 @@
+const EXCERPT_LENGTH = 120;
+
+// Captures valid pairs instead of using the `u` flag, because Babel rewrites a
+// Unicode surrogate class into one that also consumes the preceding character.
+const SURROGATE_PAIR_OR_INVALID_UNIT =
+  /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF\0]/g;
+const LINE_TERMINATOR = /\r\n?|[\u2028\u2029]/g;
+const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u;
+const LEADING_WHITESPACE = /^[\s\u200B\u2060]+/;
+// The lookbehind keeps matching linear on long runs of inner whitespace.
+const TRAILING_WHITESPACE = /(?<![\s\u200B\u2060])[\s\u200B\u2060]+$/;
+
+export function countCodePoints(text) {
+  return Array.from(text).length;
+}
+
+/** Normalizes multi-line text. The first line keeps its indentation. */
+export function normalizeBody(text) {
+  const wellFormedText = text.replace(SURROGATE_PAIR_OR_INVALID_UNIT, '$1');
+  if (!VISIBLE_CHARACTER.test(wellFormedText)) {
+    return '';
+  }
+  return wellFormedText
+    .normalize('NFC')
+    .replace(LINE_TERMINATOR, '\n')
+    .replace(LEADING_WHITESPACE, extractIndentation)
+    .replace(TRAILING_WHITESPACE, '');
+}
+
+/** Normalizes single-line text. Each run of line breaks becomes one space. */
+export function normalizeLine(text) {
+  return normalizeBody(text)
+    .split('\n')
+    .map(line => line.trim())
+    .filter(line => line !== '')
+    .join(' ');
+}
+
+/** Returns the one-line form of a body, for quotes and notifications. */
+export function createExcerpt(body) {
+  const codePoints = Array.from(normalizeLine(body));
+  if (codePoints.length <= EXCERPT_LENGTH) {
+    return codePoints.join('');
+  }
+  return `${codePoints.slice(0, EXCERPT_LENGTH - 1).join('')}…`;
+}
+
+function extractIndentation(leadingWhitespace) {
+  const lastLine = leadingWhitespace.split('\n').pop();
+  return lastLine.replace(/[\u200B\u2060\uFEFF]/g, '');
+}
