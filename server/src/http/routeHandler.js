@@ -1,0 +1,49 @@
+import { promisify } from 'node:util';
+import express from 'express';
+import { ACCESS, authorizeToken, getBearerToken } from './access.js';
+import { parseInput } from './input.js';
+
+const readJsonBody = promisify(express.json({ limit: '100kb' }));
+
+/**
+ * Builds the Express handler for a route definition:
+ *
+ * - `method`, `path`, `summary`
+ * - `access`: a level of ACCESS
+ * - `rateLimit`: a rate's name, counted per member or, if public, per IP address
+ * - `params`, `headers`, `query`, `body`: schemas that validate the request
+ * - `status` (default 200) and `response`, the schema of the JSON result
+ * - `handle(services, { viewer, params, headers, query, body })`: returns the result
+ * - `readBody(request, response)`, `sendResult(response, result)`: replace JSON
+ */
+export function createRouteHandler(route, services) {
+  const {
+    status = 200,
+    readBody = readJsonBody,
+    sendResult = sendJson,
+  } = route;
+
+  return async function handleRequest(request, response) {
+    const viewer =
+      route.access === ACCESS.public
+        ? null
+        : await authorizeToken(services, getBearerToken(request), route.access);
+    if (route.body) {
+      await readBody(request, response);
+    }
+    const input = parseInput(route, request);
+    if (route.rateLimit) {
+      await services.rateLimits[route.rateLimit].consumePoint(
+        viewer ? viewer.id : String(request.ip),
+      );
+    }
+    const result = await route.handle(services, { viewer, ...input });
+    sendResult(response.status(status), result);
+  };
+}
+
+function sendJson(response, result) {
+  // Keeps one account's data out of the phone's HTTP cache, which outlives sign-out.
+  response.setHeader('Cache-Control', 'no-store');
+  response.json(result);
+}

@@ -1,0 +1,41 @@
+import { createLogger } from '../../server/src/logger.js';
+import { startServer } from '../../server/src/server.js';
+import { parseSettings } from '../../server/src/settings.js';
+import { createHttpClient } from './httpClient.js';
+import { createTestClock } from './testClock.js';
+import { createTestDatabase } from './testDatabase.js';
+
+/** SMTP_URL and AI_BASE_URL only satisfy validation: tests hand in their own services. */
+const TEST_ENVIRONMENT = {
+  SMTP_URL: 'smtp://mail.invalid',
+  MAIL_FROM: 'Lamplike <hello@example.org>',
+  AI_BASE_URL: 'http://model.invalid/v1',
+  AI_MODEL: 'test-model',
+  DATABASE_POOL_SIZE: '5',
+  PORT: '0',
+  RATE_LIMIT_SCALE: '1000',
+};
+
+/** Starts the real server in this process, on a database of its own. */
+export async function startTestServer({ environment, ...overrides } = {}) {
+  const testDatabase = await createTestDatabase();
+  const settings = parseSettings({
+    ...TEST_ENVIRONMENT,
+    DATABASE_URL: testDatabase.url,
+    ...environment,
+  });
+  const server = await startServer({
+    settings,
+    clock: createTestClock(),
+    logger: createLogger('error'),
+    ...overrides,
+  });
+  const url = `http://127.0.0.1:${server.port}`;
+
+  async function stop() {
+    await server.stop();
+    await testDatabase.drop();
+  }
+
+  return { ...server.services, url, guest: createHttpClient(url), stop };
+}
