@@ -1,0 +1,30 @@
+const path = require('node:path');
+
+const SOURCE_DIRECTORIES = [
+  'assets',
+  'components',
+  'constants',
+  'hooks',
+  'locales',
+  'navigation',
+  'queries',
+  'screens',
+  'services',
+  'store',
+  'utils',
+];
+
+const alias = Object.fromEntries(
+  SOURCE_DIRECTORIES.map(name => [
+    `@${name}`,
+    path.join(__dirname, 'src', name),
+  ]),
+);
+
+module.exports = {
+  presets: [
+    ['babel-preset-expo', { jsxImportSource: 'nativewind' }],
+    'nativewind/babel',
+  ],
+  plugins: [['module-resolver', { alias }]],
+};

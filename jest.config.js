@@ -1,0 +1,27 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  'nativewind',
+  'react-redux',
+  '@reduxjs',
+  'immer',
+  '@shopify/flash-list',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  roots: ['<rootDir>/src', '<rootDir>/test/app'],
+  testTimeout: 60000,
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/test/app/setup.js',
+  ],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
