@@ -1,0 +1,44 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useSelector } from 'react-redux';
+import { useServices } from '@services/ServicesProvider';
+import { selectAuth } from '@store/authSlice';
+
+export const ME_QUERY_KEY = ['me'];
+
+export function useMeQuery() {
+  const { api } = useServices();
+  const { user } = useSelector(selectAuth);
+  return useQuery({
+    queryKey: ME_QUERY_KEY,
+    queryFn: ({ signal }) => api.get('/me', { signal }),
+    initialData: user,
+    initialDataUpdatedAt: 0,
+    meta: { isPersisted: true },
+  });
+}
+
+/** Returns the signed-in member. It is always defined inside the main stack. */
+export function useMe() {
+  return useMeQuery().data;
+}
+
+export function useUpdateMe() {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: changes => api.patch('/me', changes),
+    // Mutations that share a scope run in order, so the last change wins.
+    scope: { id: 'me' },
+    async onSuccess(me) {
+      await queryClient.cancelQueries({ queryKey: ME_QUERY_KEY, exact: true });
+      queryClient.setQueryData(ME_QUERY_KEY, me);
+    },
+  });
+}
+
+export function useChangePassword() {
+  const { api } = useServices();
+  return useMutation({
+    mutationFn: passwords => api.put('/me/password', passwords),
+  });
+}
