@@ -1,0 +1,20 @@
+import { PaperProvider } from 'react-native-paper';
+import { PAPER_THEMES } from '@constants/libraryThemes';
+import { useThemeName } from '@hooks/useThemeColors';
+import { ActionMenuProvider } from './ActionMenuProvider';
+import { ConfirmProvider } from './ConfirmProvider';
+import { ToastProvider } from './ToastProvider';
+
+/** ToastProvider is outermost so that toasts draw above Paper's portals. */
+export function OverlayProviders({ children }) {
+  const themeName = useThemeName();
+  return (
+    <ToastProvider>
+      <PaperProvider theme={PAPER_THEMES[themeName]}>
+        <ConfirmProvider>
+          <ActionMenuProvider>{children}</ActionMenuProvider>
+        </ConfirmProvider>
+      </PaperProvider>
+    </ToastProvider>
+  );
+}

@@ -1,0 +1,77 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '@hooks/useAnnouncement';
+import { Button } from '../controls/Button';
+import { IconButton } from '../controls/IconButton';
+import { Icon } from '../display/Icon';
+import { Text } from '../display/Text';
+
+const DURATION_MS = 5000;
+const DURATION_WITH_ACTION_MS = 10_000;
+
+const ICON_PROPS_BY_TONE = {
+  info: { name: 'information-outline', color: 'action' },
+  success: { name: 'check-circle-outline', color: 'action' },
+  error: { name: 'alert-circle-outline', color: 'danger' },
+  lamp: { name: 'lamp-lit', color: 'lamp' },
+};
+
+export function Toast({ message, tone = 'info', action, onDismiss }) {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const durationMs = action ? DURATION_WITH_ACTION_MS : DURATION_MS;
+  useAnnouncement(message);
+
+  useEffect(() => {
+    const timer = setTimeout(onDismiss, durationMs);
+    return () => clearTimeout(timer);
+  }, [durationMs, onDismiss]);
+
+  function handleActionPress() {
+    onDismiss();
+    action.onPress();
+  }
+
+  return (
+    <Animated.View
+      entering={FadeInUp.duration(180)}
+      style={[styles.container, { top }]}
+    >
+      <View
+        className="flex-row items-center gap-2.5 rounded-2xl border border-line-strong bg-card py-1 pl-3.5 pr-1"
+        style={styles.shadow}
+      >
+        <Icon {...ICON_PROPS_BY_TONE[tone]} />
+        <View className="flex-1 flex-row flex-wrap items-center justify-end">
+          <Text role="alert" variant="small" className="grow basis-36 py-2">
+            {message}
+          </Text>
+          {action && (
+            <Button
+              variant="text"
+              isCompact
+              label={action.label}
+              onPress={handleActionPress}
+            />
+          )}
+        </View>
+        <IconButton
+          icon="close"
+          label={t('dismiss')}
+          color="muted"
+          className="-ml-2.5"
+          onPress={onDismiss}
+        />
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The top margin keeps the header's buttons reachable.
+  container: { position: 'absolute', left: 12, right: 12, marginTop: 62 },
+  shadow: { boxShadow: '0 6px 20px rgba(3, 7, 18, 0.2)' },
+});
