@@ -1,0 +1,34 @@
+import '../../src/polyfills';
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+import { createApi } from '@services/api/createApi';
+import { createRealtime } from '@services/realtime/createRealtime';
+import { App } from '../../src/App';
+import { getApiUrlOverride, registerFonts } from './browserSetup';
+
+function createBrowserServices() {
+  const baseUrl = getApiUrlOverride() ?? process.env.EXPO_PUBLIC_API_URL;
+  return {
+    api: createApi({ baseUrl }),
+    realtime: createRealtime({ baseUrl }),
+  };
+}
+
+function createPhoneServices() {
+  const baseUrl = process.env.EXPO_PUBLIC_API_URL;
+  return {
+    api: createApi({ baseUrl }),
+    realtime: createRealtime({ baseUrl }),
+  };
+}
+
+function registerApp(services) {
+  registerRootComponent(() => <App services={services} />);
+}
+
+if (Platform.OS === 'web') {
+  registerFonts();
+  registerApp(createBrowserServices());
+} else {
+  registerApp(createPhoneServices());
+}

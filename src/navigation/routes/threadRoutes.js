@@ -1,0 +1,2 @@
+/** Stack.Screen props: `{ name, component, options, getId }`. */
+export const threadRoutes = [];

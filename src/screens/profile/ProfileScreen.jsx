@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+import { TabScreen } from '@components/common';
+
+export function ProfileScreen() {
+  const { t } = useTranslation();
+  return <TabScreen title={t('tabs.Profile')} />;
+}
