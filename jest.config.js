@@ -13,7 +13,7 @@ const ES_MODULE_PACKAGES = [
 
 module.exports = {
   preset: 'jest-expo',
-  roots: ['<rootDir>/src', '<rootDir>/test/app'],
+  roots: ['<rootDir>/src', '<rootDir>/test/app', '<rootDir>/dev/app'],
   testTimeout: 60000,
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: [
