@@ -4,6 +4,7 @@ import { notifyAboutReply } from '../notifications/create.js';
 import { attachPhotos } from '../photos/attach.js';
 import { createPostOnce } from '../posts/idempotency.js';
 import { lockQuestion } from '../posts/locks.js';
+import { awardAnswerRewards } from '../rewards/answerRewards.js';
 import { awardGrowthTitles } from '../rewards/growthTitles.js';
 import { adjustReplyCounts } from './counters.js';
 import { getReply } from './read.js';
@@ -77,6 +78,7 @@ export async function insertReply(
   const authorProgress = await adjustReplyCounts(transaction, reply, 1);
   if (authorProgress) {
     await awardGrowthTitles(transaction, authorProgress, now);
+    await awardAnswerRewards(transaction, authorProgress, now);
   }
   return replyId;
 }
