@@ -1,7 +1,8 @@
 import Svg, { Path } from 'react-native-svg';
 import lampGeometry from './lampGeometry.json';
 
-const { gridSize, strokeWidth, globe, frame, wick, flame } = lampGeometry;
+const { gridSize, strokeWidth, globe, frame, flameOutline, flame } =
+  lampGeometry;
 
 /** Decorative: the parent control or text provides the accessible name. */
 export function LampMark({ size, color, isLit = false }) {
@@ -14,7 +15,7 @@ export function LampMark({ size, color, isLit = false }) {
     >
       {isLit && <Path d={globe + flame} fill={color} fillRule="evenodd" />}
       <Path
-        d={isLit ? globe + frame : globe + frame + wick}
+        d={isLit ? globe + frame : globe + frame + flameOutline}
         fill="none"
         stroke={color}
         strokeWidth={strokeWidth}

@@ -1,0 +1,11 @@
+<?xml version="1.0" encoding="utf-8"?>
+<!-- Since Android 12, allowBackup="false" does not disable device-to-device transfer.
+     The AsyncStorage database contains the session token. -->
+<data-extraction-rules>
+  <device-transfer>
+    <exclude domain="root" path="." />
+    <exclude domain="database" path="." />
+    <exclude domain="file" path="." />
+    <exclude domain="sharedpref" path="." />
+  </device-transfer>
+</data-extraction-rules>
