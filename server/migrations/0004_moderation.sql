@@ -12,12 +12,11 @@ CREATE TABLE reports (
   created_at timestamptz NOT NULL,
   PRIMARY KEY (target_type, target_id, reporter_id)
 );
-CREATE INDEX reports_by_reporter ON reports (reporter_id);
 
 -- A target is 'open' until a moderator acts, even if its reports have hidden
 -- it, and 'hidden' after a moderator's Hide. Dismiss and Restore remove the row.
 CREATE TABLE moderation_queue (
-  id bigint GENERATED ALWAYS AS IDENTITY,
+  id bigint GENERATED ALWAYS AS IDENTITY UNIQUE,
   target_type target_type NOT NULL,
   target_id bigint NOT NULL,
   state text NOT NULL CHECK (state IN ('open', 'hidden')),

@@ -1,6 +1,6 @@
 import { WEEKLY_STREAK_DAY_COUNT } from '@lamplike/rules';
 import sql from 'sql-template-tag';
-import { getLocalTime, getPeriod, listElapsedWeekDays } from '../calendar.js';
+import { getCalendar } from '../calendar.js';
 import { IS_ANSWER } from '../posts/visibility.js';
 import { addRewardEntry } from './ledger.js';
 
@@ -13,14 +13,12 @@ export async function awardAnswerRewards(
   if (isDeleted) {
     return;
   }
-  const localTime = getLocalTime(now, timezone);
-  const day = getPeriod(localTime, 'day');
-  const week = getPeriod(localTime, 'week');
+  const { day, week, elapsedDays } = getCalendar(timezone, now);
   // CASE skips the count once the streak is paid.
   const { isDailyDue, isStreakDue } = await transaction.queryRow(sql`
     SELECT NOT ${buildIsPaidCondition(memberId, 'daily_first_answer', day)} AS "isDailyDue",
       CASE WHEN ${buildIsPaidCondition(memberId, 'weekly_streak', week)} THEN false
-        ELSE ${buildAnswerDayCount(memberId, listElapsedWeekDays(localTime))} >= ${WEEKLY_STREAK_DAY_COUNT}
+        ELSE ${buildAnswerDayCount(memberId, elapsedDays)} >= ${WEEKLY_STREAK_DAY_COUNT}
       END AS "isStreakDue"`);
   if (isDailyDue) {
     await addRewardEntry(transaction, {

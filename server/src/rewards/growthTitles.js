@@ -1,6 +1,7 @@
 import { GROWTH_TITLES } from '@lamplike/rules';
 import sql from 'sql-template-tag';
 import { notifyAboutTitle } from '../notifications/create.js';
+import { addOwnedTitle } from './ownedTitles.js';
 
 /** A member's progress: the columns of `members m` that decide their rewards. */
 export const MEMBER_PROGRESS_COLUMNS = sql`
@@ -21,9 +22,7 @@ export async function awardGrowthTitles(transaction, progress, now) {
       answerCount >= threshold.answers && lampsReceived >= threshold.lamps,
   );
   for (const title of reachedTitles) {
-    await transaction.query(sql`
-      INSERT INTO owned_titles (member_id, title_id, acquired_at)
-      VALUES (${memberId}, ${title.id}, ${now})`);
+    await addOwnedTitle(transaction, memberId, title.id, now);
     await transaction.query(sql`
       UPDATE members SET growth_title_id = ${title.id} WHERE id = ${memberId}`);
     await notifyAboutTitle(transaction, memberId, title.id, now);
