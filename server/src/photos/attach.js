@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { createFieldError } from '../errors.js';
+import { buildAttachableCondition } from './expiry.js';
 import { parsePhotoId } from './photoUrl.js';
 
 function buildAttachmentCondition({ questionId, replyId = null }) {
@@ -8,24 +9,36 @@ function buildAttachmentCondition({ questionId, replyId = null }) {
 
 /**
  * Attaches photos to `post`, which is `{ questionId, replyId? }`. Each must be
- * the uploader's own, and unattached or already on that post.
+ * the uploader's own, and attachable or already on that post.
  */
-export async function attachPhotos(transaction, uploaderId, post, photoUrls) {
+export async function attachPhotos(
+  transaction,
+  uploaderId,
+  post,
+  photoUrls,
+  now,
+) {
   if (photoUrls.length === 0) {
     return;
   }
   const { rowCount } = await transaction.query(sql`
-    UPDATE photos SET question_id = ${post.questionId}, reply_id = ${post.replyId}
+    UPDATE photos p SET question_id = ${post.questionId}, reply_id = ${post.replyId}
     WHERE id = ANY(${photoUrls.map(parsePhotoId)}) AND uploader_id = ${uploaderId}
-      AND (question_id IS NULL OR ${buildAttachmentCondition(post)})`);
+      AND (${buildAttachableCondition(now)} OR ${buildAttachmentCondition(post)})`);
   if (rowCount !== photoUrls.length) {
     throw createFieldError({ photoUrls: 'unavailable' });
   }
 }
 
 /** Makes `photoUrls` the only photos of `post` and deletes its others. */
-export async function replacePhotos(transaction, uploaderId, post, photoUrls) {
-  await attachPhotos(transaction, uploaderId, post, photoUrls);
+export async function replacePhotos(
+  transaction,
+  uploaderId,
+  post,
+  photoUrls,
+  now,
+) {
+  await attachPhotos(transaction, uploaderId, post, photoUrls, now);
   await transaction.query(sql`
     DELETE FROM photos
     WHERE ${buildAttachmentCondition(post)} AND id <> ALL(${photoUrls.map(parsePhotoId)})`);

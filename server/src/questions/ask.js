@@ -35,7 +35,13 @@ async function insertQuestion(
       ${content.familiarWith}, ${content.photoUrls}, ${aiDueAt}, ${aiDueAt}, ${now}
     )
     RETURNING id`);
-  await attachPhotos(transaction, authorId, { questionId }, content.photoUrls);
+  await attachPhotos(
+    transaction,
+    authorId,
+    { questionId },
+    content.photoUrls,
+    now,
+  );
   await adjustQuestionCount(transaction, authorId, 1);
   return questionId;
 }

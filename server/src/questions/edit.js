@@ -42,6 +42,7 @@ export async function writeQuestionContent(
     question.authorId,
     { questionId },
     content.photoUrls,
+    editedAt,
   );
   transaction.publishAfterCommit({ type: 'thread.changed', questionId });
 }

@@ -27,6 +27,7 @@ export async function writeReplyContent(transaction, reply, content, editedAt) {
     reply.authorId,
     { questionId, replyId: reply.id },
     content.photoUrls,
+    editedAt,
   );
   transaction.publishAfterCommit({ type: 'thread.changed', questionId });
 }

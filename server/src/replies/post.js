@@ -66,6 +66,7 @@ export async function insertReply(
     authorId,
     { questionId, replyId },
     content.photoUrls,
+    now,
   );
 
   const reply = {
