@@ -9,6 +9,13 @@ const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u;
 const LEADING_WHITESPACE = /^[\s\u200B\u2060]+/;
 // The lookbehind keeps matching linear on long runs of inner whitespace.
 const TRAILING_WHITESPACE = /(?<![\s\u200B\u2060])[\s\u200B\u2060]+$/;
+// U+FF9E and U+FF9F become combining marks under NFKC.
+const LONG_COMBINING_SEQUENCE = /[\p{M}\uFF9E\uFF9F]{200}/u;
+
+/** Unicode normalization takes quadratic time on a run of combining marks. */
+export function hasLongCombiningSequence(text) {
+  return LONG_COMBINING_SEQUENCE.test(removeInvalidCodeUnits(text));
+}
 
 export function countCodePoints(text) {
   return Array.from(text).length;
@@ -16,7 +23,7 @@ export function countCodePoints(text) {
 
 /** Normalizes multi-line text. The first line keeps its indentation. */
 export function normalizeBody(text) {
-  const wellFormedText = text.replace(SURROGATE_PAIR_OR_INVALID_UNIT, '$1');
+  const wellFormedText = removeInvalidCodeUnits(text);
   if (!VISIBLE_CHARACTER.test(wellFormedText)) {
     return '';
   }
@@ -43,6 +50,10 @@ export function createExcerpt(body) {
     return codePoints.join('');
   }
   return `${codePoints.slice(0, EXCERPT_LENGTH - 1).join('')}…`;
+}
+
+function removeInvalidCodeUnits(text) {
+  return text.replace(SURROGATE_PAIR_OR_INVALID_UNIT, '$1');
 }
 
 function extractIndentation(leadingWhitespace) {

@@ -3,10 +3,15 @@ import { stripLeadLabel } from '../lead.js';
 import { COUNT_LIMITS, TEXT_LIMITS } from '../limits.js';
 import { SUBJECTS } from '../subjects.js';
 import { normalizeBody, normalizeLine } from '../text.js';
-import { createTextSchema, idSchema, removeDuplicates } from './fields.js';
+import {
+  createTextSchema,
+  idSchema,
+  removeDuplicates,
+  stringSchema,
+} from './fields.js';
 
 function normalizeLead(text) {
-  return stripLeadLabel(normalizeLine(text));
+  return normalizeLine(stripLeadLabel(normalizeLine(text)));
 }
 
 /** Builds a text schema whose output is null for absent or blank input. */
@@ -18,7 +23,7 @@ function createOptionalTextSchema(normalizeText, limits) {
 
 function createPhotoUrlsSchema(maxCount) {
   return z
-    .array(z.string().overwrite(normalizeLine))
+    .array(stringSchema.overwrite(normalizeLine))
     .max(maxCount, 'too_many')
     .overwrite(removeDuplicates)
     .default([]);
