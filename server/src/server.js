@@ -3,13 +3,14 @@ import { createServer } from 'node:http';
 import { createApp } from './app.js';
 import { createDatabase } from './database/database.js';
 import { applyMigrations } from './database/migrate.js';
+import { startGuideWorker } from './guide/worker.js';
 import { createRateLimits } from './rateLimits.js';
 import { EventBus } from './realtime/EventBus.js';
 import { startSocketServer } from './realtime/socketServer.js';
 
 /**
- * Migrates the database, then serves HTTP and WebSockets. `middleware` runs
- * before every route.
+ * Migrates the database, then serves HTTP and WebSockets and runs the AI guide.
+ * `middleware` runs before every route.
  */
 export async function startServer({
   settings,
@@ -18,6 +19,7 @@ export async function startServer({
   mailer,
   model,
   middleware = [],
+  guidePollIntervalMs,
 }) {
   await applyMigrations(settings.DATABASE_URL, logger);
 
@@ -47,13 +49,17 @@ export async function startServer({
     throw error;
   }
   const socketServer = startSocketServer(services, httpServer, eventBus);
+  const guideWorker = startGuideWorker(services, guidePollIntervalMs);
+  const { port } = httpServer.address();
+  logger.info({ host: settings.HOST, port }, 'Listening');
 
   async function stop() {
+    await guideWorker.stop();
     socketServer.close();
     await once(httpServer.close(), 'close');
     await eventBus.close();
     await database.close();
   }
 
-  return { port: httpServer.address().port, services, stop };
+  return { port, services, stop };
 }

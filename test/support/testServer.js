@@ -1,3 +1,4 @@
+import { DAY_MS } from '@lamplike/rules';
 import { createLogger } from '../../server/src/logger.js';
 import { startServer } from '../../server/src/server.js';
 import { parseSettings } from '../../server/src/settings.js';
@@ -16,7 +17,12 @@ const TEST_ENVIRONMENT = {
   RATE_LIMIT_SCALE: '1000',
 };
 
-/** Starts the real server in this process, on a database of its own. */
+const GUIDE_POLL_INTERVAL_MS = 20;
+
+/**
+ * Starts the real server in this process, on a database of its own. The AI
+ * guide polls only if a `model` is handed in.
+ */
 export async function startTestServer({ environment, ...overrides } = {}) {
   const testDatabase = await createTestDatabase();
   const settings = parseSettings({
@@ -28,6 +34,7 @@ export async function startTestServer({ environment, ...overrides } = {}) {
     settings,
     clock: createTestClock(),
     logger: createLogger('error'),
+    guidePollIntervalMs: overrides.model ? GUIDE_POLL_INTERVAL_MS : DAY_MS,
     ...overrides,
   });
   const url = `http://127.0.0.1:${server.port}`;
