@@ -8,9 +8,9 @@ export const SIGN_IN_CODE_LIFETIME_MS = 10 * MINUTE_MS;
 export const UNLIGHT_WINDOW_MS = 24 * HOUR_MS;
 
 /** `now` must be server time: a phone's clock can be wrong. */
-export function canEditQuestion({ createdAt, humanReplyCount }, now) {
+export function canEditQuestion({ createdAt, hasReceivedHumanReply }, now) {
   const ageMs = now - new Date(createdAt);
-  return humanReplyCount === 0 && ageMs < QUESTION_EDIT_WINDOW_MS;
+  return !hasReceivedHumanReply && ageMs < QUESTION_EDIT_WINDOW_MS;
 }
 
 export function getUnlightDeadline(litAt) {

@@ -15,6 +15,8 @@ CREATE TABLE questions (
   is_answered boolean NOT NULL DEFAULT false,
   reply_count integer NOT NULL DEFAULT 0 CHECK (reply_count >= 0),
   human_reply_count integer NOT NULL DEFAULT 0 CHECK (human_reply_count >= 0),
+  -- Stays true after that reply is hidden or deleted: it ends editing for good.
+  has_received_human_reply boolean NOT NULL DEFAULT false,
   ai_status ai_status NOT NULL DEFAULT 'scheduled',
   ai_due_at timestamptz NOT NULL,
   -- When the AI guide next claims the row: the due time, the end of a back-off

@@ -4,6 +4,9 @@ import { buildNewestFirstClause, presentPage } from '../database/pagination.js';
 import { MEMBER_COLUMNS, presentMember } from '../members/present.js';
 import { IS_REPLY_PUBLIC } from '../posts/visibility.js';
 
+// Keeps the count's cost independent of a member's history.
+const MAX_UNREAD_COUNT = sql`1000`;
+
 const SELECT_NOTIFICATIONS = sql`
   SELECT n.id, n.type, n.reply_id, n.title_id, n.is_read, n.created_at, r.question_id,
     CASE WHEN ${IS_REPLY_PUBLIC} THEN left(r.body, 300) END AS reply_body,
@@ -18,8 +21,10 @@ export async function listNotifications(database, memberId, page) {
     ${SELECT_NOTIFICATIONS}
     WHERE n.member_id = ${memberId} ${buildNewestFirstClause(sql`n.id`, page)}`);
   const { unread } = await database.queryRow(sql`
-    SELECT count(*)::integer AS unread FROM notifications
-    WHERE member_id = ${memberId} AND NOT is_read`);
+    SELECT count(*)::integer AS unread FROM (
+      SELECT FROM notifications WHERE member_id = ${memberId} AND NOT is_read
+      LIMIT ${MAX_UNREAD_COUNT}
+    ) unread_rows`);
   return { ...presentPage(rows, page.limit, presentNotification), unread };
 }
 

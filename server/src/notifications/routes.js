@@ -33,7 +33,7 @@ export const notificationRoutes = [
     access: ACCESS.member,
     query: pageQuerySchema,
     response: createPageResponse(notificationResponse).extend({
-      unread: z.int(),
+      unread: z.int().describe('Counts up to 1,000.'),
     }),
     handle: ({ database }, { viewer, query }) =>
       listNotifications(database, viewer.id, query),

@@ -18,7 +18,12 @@ export function buildQuestionAccessCondition(viewer) {
     CASE q.visibility
       WHEN 'visible' THEN true
       WHEN 'hidden' THEN q.author_id = ${viewer.id} OR ${viewer.isModerator}
-      WHEN 'deleted' THEN q.reply_count > 0
+      WHEN 'deleted' THEN q.reply_count > 0 OR (
+        SELECT true FROM replies hidden_reply
+        WHERE hidden_reply.question_id = q.id AND hidden_reply.visibility = 'hidden'
+          AND (hidden_reply.author_id = ${viewer.id} OR ${viewer.isModerator})
+        LIMIT 1
+      )
     END`;
 }
 

@@ -5,8 +5,8 @@ import { MEMBER_COLUMNS, presentMember } from '../members/present.js';
 /** From `questions q` joined to its author as `members m`. Excludes the body. */
 export const QUESTION_COLUMNS = sql`
   q.id, q.title, q.subject, q.photo_urls, q.familiar_with, q.visibility, q.is_answered,
-  q.ai_status, q.ai_due_at, q.reply_count, q.human_reply_count, q.created_at, q.edited_at,
-  ${MEMBER_COLUMNS}`;
+  q.ai_status, q.ai_due_at, q.reply_count, q.human_reply_count, q.has_received_human_reply,
+  q.created_at, q.edited_at, ${MEMBER_COLUMNS}`;
 
 export const QUESTION_LIST_COLUMNS = sql`${QUESTION_COLUMNS}, left(q.body, 160) AS body`;
 
@@ -25,6 +25,7 @@ export function presentQuestion(row) {
     aiDueAt: row.ai_due_at,
     replyCount: row.reply_count,
     humanReplyCount: row.human_reply_count,
+    hasReceivedHumanReply: row.has_received_human_reply,
     following: row.is_following,
     createdAt: row.created_at,
     editedAt: row.edited_at,

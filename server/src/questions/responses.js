@@ -18,6 +18,9 @@ export const questionResponse = z
     aiDueAt: timestampResponse,
     replyCount: z.int(),
     humanReplyCount: z.int(),
+    hasReceivedHumanReply: z
+      .boolean()
+      .describe('Stays true after that reply is hidden or deleted.'),
     following: z.boolean().optional().describe('Absent in lists.'),
     createdAt: timestampResponse,
     editedAt: timestampResponse.nullable(),

@@ -14,7 +14,8 @@ export async function adjustReplyCounts(
   await transaction.query(sql`
     UPDATE questions SET
       reply_count = reply_count + ${delta},
-      human_reply_count = human_reply_count + ${isHuman ? delta : 0}
+      human_reply_count = human_reply_count + ${isHuman ? delta : 0},
+      has_received_human_reply = has_received_human_reply OR ${isHuman}
     WHERE id = ${question.id}`);
   const isAnswer =
     isHuman &&
