@@ -10,6 +10,12 @@ export function createApp(services, middleware) {
   app.disable('etag');
   app.set('trust proxy', services.settings.TRUST_PROXY);
   app.use(createRequestLogger(services.logger), ...middleware);
+  app.use((request, response, next) => {
+    // The app corrects the phone's clock with this header.
+    response.setHeader('Date', services.clock.now().toUTCString());
+    response.setHeader('X-Content-Type-Options', 'nosniff');
+    next();
+  });
   for (const route of ROUTES) {
     app[route.method](route.path, createRouteHandler(route, services));
   }

@@ -21,6 +21,7 @@ const requiredStringSchema = z.string({ error: 'must be set' });
 export const settingsSchema = z.object({
   DATABASE_URL: createUrlSchema(['postgres', 'postgresql']),
   DATABASE_POOL_SIZE: createIntegerSchema(2, 200).default(10),
+  DATABASE_TIMEOUT_SECONDS: createIntegerSchema(1, 600).default(5),
   SMTP_URL: createUrlSchema(['smtp', 'smtps']),
   MAIL_FROM: requiredStringSchema,
   CONTACT_EMAIL: z.string().optional(),

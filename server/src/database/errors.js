@@ -1,8 +1,15 @@
 import pg from 'pg';
 import { ApiError } from '../errors.js';
 
-// SQLSTATE classes: connection exception, insufficient resources, operator intervention.
-const UNAVAILABLE_SQLSTATE = /^(08|53|57)/;
+const UNAVAILABLE_SQLSTATE_PREFIXES = [
+  '08', // connection exception
+  '25006', // read-only server, during a failover
+  '28', // authentication failure
+  '3D', // missing database, during a restore
+  '53', // insufficient resources
+  '55000', // database not accepting connections
+  '57', // operator intervention or statement timeout
+];
 const UNIQUE_VIOLATION = '23505';
 
 export function createUnavailableError(cause) {
@@ -14,7 +21,10 @@ export function createUnavailableError(cause) {
 /** Converts a failed query's error to a 503 unless the statement was at fault. */
 export function translateQueryError(error) {
   const isStatementError =
-    error instanceof pg.DatabaseError && !UNAVAILABLE_SQLSTATE.test(error.code);
+    error instanceof pg.DatabaseError &&
+    !UNAVAILABLE_SQLSTATE_PREFIXES.some(prefix =>
+      error.code.startsWith(prefix),
+    );
   return isStatementError ? error : createUnavailableError(error);
 }
 

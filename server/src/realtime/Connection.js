@@ -1,46 +1,47 @@
 import { SOCKET_CLOSE_CODES } from '@lamplike/rules';
 
 const AUTH_TIMEOUT_MS = 4000;
+const HEARTBEAT_INTERVAL_MS = 30_000;
 const MAX_BUFFERED_BYTES = 1024 * 1024;
-const MAX_MESSAGES_PER_HEARTBEAT = 200;
+const MAX_FRAMES_PER_HEARTBEAT = 200;
 
 /** One client's socket, with its sign-in state and its resource limits. */
 export class Connection {
   viewer = null;
   questionIds = new Set();
   #socket;
-  #authTimer;
-  #messageCount = 0;
+  #frameCount = 0;
   #isAwaitingPong = false;
 
   /** `handleMessage` is called for one message at a time, in arrival order. */
   constructor(socket, handleMessage) {
     this.#socket = socket;
-    this.#authTimer = setTimeout(
-      () =>
-        this.close(
-          SOCKET_CLOSE_CODES.policyViolation,
-          'Authentication timeout',
-        ),
-      AUTH_TIMEOUT_MS,
+    const authTimer = setTimeout(() => {
+      this.close(SOCKET_CLOSE_CODES.policyViolation, 'Authentication timeout');
+    }, AUTH_TIMEOUT_MS);
+    const heartbeatTimer = setInterval(
+      () => this.#runHeartbeat(),
+      HEARTBEAT_INTERVAL_MS,
     );
 
     let previousMessage = Promise.resolve();
     socket.on('message', data => {
-      clearTimeout(this.#authTimer);
-      this.#messageCount += 1;
-      if (this.#messageCount > MAX_MESSAGES_PER_HEARTBEAT) {
-        this.close(SOCKET_CLOSE_CODES.policyViolation, 'Message rate exceeded');
-        return;
+      clearTimeout(authTimer);
+      this.#countFrame();
+      if (this.isOpen) {
+        previousMessage = previousMessage.then(
+          () => this.isOpen && handleMessage(this, data),
+        );
       }
-      previousMessage = previousMessage.then(
-        () => this.isOpen && handleMessage(this, data),
-      );
     });
+    socket.on('ping', () => this.#countFrame());
     socket.on('pong', () => {
       this.#isAwaitingPong = false;
     });
-    socket.on('close', () => clearTimeout(this.#authTimer));
+    socket.on('close', () => {
+      clearTimeout(authTimer);
+      clearInterval(heartbeatTimer);
+    });
   }
 
   get isOpen() {
@@ -60,18 +61,25 @@ export class Connection {
     this.#socket.send(payload, { binary: false });
   }
 
+  close(code, reason) {
+    this.#socket.close(code, reason);
+  }
+
+  #countFrame() {
+    this.#frameCount += 1;
+    if (this.#frameCount > MAX_FRAMES_PER_HEARTBEAT) {
+      this.close(SOCKET_CLOSE_CODES.policyViolation, 'Message rate exceeded');
+    }
+  }
+
   /** Terminates the socket if it did not answer the previous heartbeat. */
-  runHeartbeat() {
+  #runHeartbeat() {
     if (this.#isAwaitingPong) {
       this.#socket.terminate();
       return;
     }
-    this.#messageCount = 0;
+    this.#frameCount = 0;
     this.#isAwaitingPong = true;
     this.#socket.ping();
-  }
-
-  close(code, reason) {
-    this.#socket.close(code, reason);
   }
 }

@@ -4,7 +4,8 @@ import pg from 'pg';
 import { getConnectionOptions } from '../database/connectionOptions.js';
 
 const CHANNEL = 'lamplike_events';
-const HEALTH_CHECK_INTERVAL_MS = 10_000;
+const HEALTH_CHECK_INTERVAL_MS = 1000;
+const MAX_OFFLINE_EVENT_COUNT = 10_000;
 const RECONNECT_BACKOFF = {
   retries: Infinity,
   minTimeout: 100,
@@ -13,7 +14,8 @@ const RECONNECT_BACKOFF = {
 
 /**
  * Carries events to every server process through LISTEN/NOTIFY. Emits 'event'
- * for each one, and 'reconnect' after a gap in which some may have been missed.
+ * for each one. Every new connection publishes 'process.connected', because the
+ * outage or crash before it may have lost events in either direction.
  *
  * NOTIFY runs after the commit and in batches: inside a transaction it takes a
  * cluster-wide lock that serializes all commits.
@@ -48,19 +50,23 @@ export class EventBus extends EventEmitter {
       throw error;
     }
     this.#client = client;
-    // An idle LISTEN connection does not otherwise notice a dead network.
-    this.#healthCheckTimer = setInterval(() => {
-      client
-        .query('SELECT 1')
-        .catch(error => this.#handleConnectionLoss(client, error));
-    }, HEALTH_CHECK_INTERVAL_MS);
-    this.#scheduleFlush();
+    // Flushes even an empty batch: only a query's timeout detects a dead network.
+    this.#healthCheckTimer = setInterval(
+      () => this.#scheduleFlush(),
+      HEALTH_CHECK_INTERVAL_MS,
+    );
+    this.publishEvent({ type: 'process.connected' });
   }
 
   /** `event` must serialize to under 8,000 bytes, so it carries ids and no text. */
   publishEvent(event) {
-    this.#pendingPayloads.push(JSON.stringify(event));
-    this.#scheduleFlush();
+    if (
+      this.#client ||
+      this.#pendingPayloads.length < MAX_OFFLINE_EVENT_COUNT
+    ) {
+      this.#pendingPayloads.push(JSON.stringify(event));
+      this.#scheduleFlush();
+    }
   }
 
   async close() {
@@ -75,7 +81,7 @@ export class EventBus extends EventEmitter {
   }
 
   async #flushPayloads() {
-    while (this.#client && this.#pendingPayloads.length > 0) {
+    while (this.#client) {
       const client = this.#client;
       const batch = [...this.#pendingPayloads];
       try {
@@ -86,6 +92,9 @@ export class EventBus extends EventEmitter {
         this.#pendingPayloads.splice(0, batch.length);
       } catch (error) {
         this.#handleConnectionLoss(client, error);
+      }
+      if (this.#pendingPayloads.length === 0) {
+        break;
       }
     }
     this.#flushPromise = null;
@@ -114,6 +123,5 @@ export class EventBus extends EventEmitter {
       return;
     }
     this.#logger.info('Event bus reconnected');
-    this.emit('reconnect');
   }
 }

@@ -7,6 +7,7 @@ import { findReply } from '../replies/read.js';
 /** Turns the event bus's events into messages for this process's sockets. */
 export function createDispatcher(services, { subscribers, members }) {
   const { database } = services;
+  const lastDeliveryByQuestionId = new Map();
 
   function forwardToSubscribers(event) {
     subscribers.broadcastMessage(event.questionId, event);
@@ -62,13 +63,14 @@ export function createDispatcher(services, { subscribers, members }) {
   const handlersByType = {
     'lamp.changed': forwardToSubscribers,
     'notification.created': sendNotification,
+    'process.connected': resynchronizeClients,
     'reply.created': sendReply,
     'sessions.ended': ({ memberId }) =>
       closeEndedSessions(members.getConnections(memberId)),
     'thread.changed': forwardToSubscribers,
   };
 
-  async function dispatchEvent(event) {
+  async function deliverEvent(event) {
     try {
       await handlersByType[event.type](event);
     } catch (error) {
@@ -98,5 +100,25 @@ export function createDispatcher(services, { subscribers, members }) {
     }
   }
 
-  return { dispatchEvent, resynchronizeClients };
+  /**
+   * Delivers a thread's events in order. A lamp or a deletion would otherwise
+   * overtake the reply that it refers to, which needs a query.
+   */
+  async function dispatchEvent(event) {
+    const { questionId } = event;
+    if (!questionId) {
+      await deliverEvent(event);
+      return;
+    }
+    const delivery = Promise.resolve(
+      lastDeliveryByQuestionId.get(questionId),
+    ).then(() => deliverEvent(event));
+    lastDeliveryByQuestionId.set(questionId, delivery);
+    await delivery;
+    if (lastDeliveryByQuestionId.get(questionId) === delivery) {
+      lastDeliveryByQuestionId.delete(questionId);
+    }
+  }
+
+  return { dispatchEvent };
 }

@@ -30,6 +30,8 @@ export function createProtocol(services, { subscribers, members }) {
       connection.viewer = viewer;
       members.addConnection(viewer.id, connection);
       connection.sendMessage({ type: 'ready' });
+      // A sign-out during the first check found no connection to close.
+      await authorizeToken(services, token, ACCESS.member);
     }
   }
 

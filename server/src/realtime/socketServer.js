@@ -6,7 +6,6 @@ import { createDispatcher } from './dispatcher.js';
 import { createProtocol } from './protocol.js';
 
 const CLOSE_TIMEOUT_MS = 1000;
-const HEARTBEAT_INTERVAL_MS = 30_000;
 const MAX_MESSAGE_BYTES = 4 * 1024;
 
 export function startSocketServer(services, httpServer, eventBus) {
@@ -18,7 +17,6 @@ export function startSocketServer(services, httpServer, eventBus) {
   const protocol = createProtocol(services, groups);
   const dispatcher = createDispatcher(services, groups);
   eventBus.on('event', dispatcher.dispatchEvent);
-  eventBus.on('reconnect', dispatcher.resynchronizeClients);
 
   const socketServer = new WebSocketServer({
     server: httpServer,
@@ -40,12 +38,7 @@ export function startSocketServer(services, httpServer, eventBus) {
     });
   });
 
-  const heartbeatTimer = setInterval(() => {
-    connections.forEach(connection => connection.runHeartbeat());
-  }, HEARTBEAT_INTERVAL_MS);
-
   function close() {
-    clearInterval(heartbeatTimer);
     socketServer.close();
     for (const connection of connections) {
       connection.close(SOCKET_CLOSE_CODES.goingAway, 'Server shutdown');
