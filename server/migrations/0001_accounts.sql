@@ -29,9 +29,9 @@ CREATE TABLE sign_in_codes (
 -- lamps stay counted.
 CREATE TABLE members (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
-  account_id bigint UNIQUE REFERENCES accounts,
+  account_id bigint REFERENCES accounts,
   nickname text,
-  nickname_key text UNIQUE,
+  nickname_key text,
   interests text[] NOT NULL DEFAULT '{}',
   timezone text NOT NULL DEFAULT 'UTC',
   language text NOT NULL DEFAULT 'en',
@@ -52,6 +52,10 @@ CREATE TABLE members (
   CHECK ((deleted_at IS NULL) = (account_id IS NOT NULL)),
   CHECK ((deleted_at IS NULL) = (nickname IS NOT NULL))
 ) WITH (fillfactor = 80);
+-- Partial, because updating a column that has a plain unique index locks the row
+-- against foreign key checks, which do not follow the lock order.
+CREATE UNIQUE INDEX members_by_account ON members (account_id) WHERE account_id IS NOT NULL;
+CREATE UNIQUE INDEX members_by_nickname ON members (nickname_key) WHERE nickname_key IS NOT NULL;
 
 CREATE TABLE blocks (
   id bigint GENERATED ALWAYS AS IDENTITY,
@@ -60,6 +64,7 @@ CREATE TABLE blocks (
   PRIMARY KEY (blocker_id, blocked_id),
   CHECK (blocker_id <> blocked_id)
 );
+CREATE INDEX blocks_by_blocker ON blocks (blocker_id, id);
 CREATE INDEX blocks_by_blocked ON blocks (blocked_id);
 
 -- The layout that rate-limiter-flexible expects. Unlogged, because a database

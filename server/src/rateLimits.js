@@ -34,6 +34,11 @@ function createRateLimit(database, name, points, duration) {
     duration,
   });
 
+  /** Reverts one `consumePoint` call for `key`. */
+  async function refundPoint(key) {
+    await limiter.reward(hashKey(key));
+  }
+
   /** Counts one use for `key`, and throws a 429 if it exceeds the rate. */
   async function consumePoint(key) {
     try {
@@ -42,6 +47,8 @@ function createRateLimit(database, name, points, duration) {
       if (!(rejection instanceof RateLimiterRes)) {
         throw rejection;
       }
+      // The limiter also counts refused calls, which would cancel out refunds.
+      await refundPoint(key);
       throw new ApiError(
         'rate_limited',
         `Rate limit "${name}" allows ${points} calls in ${duration} s.`,
@@ -55,7 +62,7 @@ function createRateLimit(database, name, points, duration) {
     }
   }
 
-  return { consumePoint };
+  return { consumePoint, refundPoint };
 }
 
 export function createRateLimits(database, scale) {

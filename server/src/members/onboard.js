@@ -1,41 +1,37 @@
-import { getNicknameKey, INITIAL_TITLE_ID } from '@lamplike/rules';
+import { INITIAL_TITLE_ID } from '@lamplike/rules';
 import sql from 'sql-template-tag';
+import { lockAccount } from '../auth/lockAccount.js';
 import { ApiError } from '../errors.js';
+import { addOwnedTitle } from '../rewards/ownedTitles.js';
 import { getOwnProfile } from './profile.js';
+import { reserveNickname } from './reserveNickname.js';
 
 export function onboardMember(
   { database, clock },
   viewer,
   { nickname, interests, timezone, language },
 ) {
-  if (viewer.id !== null) {
-    throw new ApiError(
-      'already_onboarded',
-      `The account already has member ${viewer.id}.`,
-    );
-  }
   const now = clock.now();
   return database.runTransaction(async transaction => {
+    await lockAccount(transaction, viewer);
+    const nicknameKey = await reserveNickname(transaction, viewer, nickname);
     const member = await transaction.queryRow(sql`
       INSERT INTO members (
         account_id, nickname, nickname_key, interests, timezone, language,
         growth_title_id, created_at
       ) VALUES (
-        ${viewer.accountId}, ${nickname}, ${getNicknameKey(nickname)}, ${interests},
+        ${viewer.accountId}, ${nickname}, ${nicknameKey}, ${interests},
         ${timezone}, ${language}, ${INITIAL_TITLE_ID}, ${now}
       )
       ON CONFLICT DO NOTHING
       RETURNING id`);
     if (!member) {
       throw new ApiError(
-        'nickname_taken',
-        'Another member has this nickname.',
-        { fields: { nickname: 'taken' } },
+        'already_onboarded',
+        'The account already has a profile. Call PATCH /me to change it.',
       );
     }
-    await transaction.query(sql`
-      INSERT INTO owned_titles (member_id, title_id, acquired_at)
-      VALUES (${member.id}, ${INITIAL_TITLE_ID}, ${now})`);
+    await addOwnedTitle(transaction, member.id, INITIAL_TITLE_ID, now);
     return getOwnProfile(transaction, member.id);
   });
 }

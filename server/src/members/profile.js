@@ -56,6 +56,14 @@ export async function getOwnProfile(database, memberId) {
   };
 }
 
+/** Returns an account's `Me` shape, or null before onboarding. */
+export async function findAccountProfile(database, accountId) {
+  const member = await database.queryRow(
+    sql`SELECT id FROM members WHERE account_id = ${accountId}`,
+  );
+  return member ? getOwnProfile(database, member.id) : null;
+}
+
 function presentProfile(row) {
   const ownedTitles = TITLES.filter(title =>
     row.owned_title_ids.includes(title.id),
