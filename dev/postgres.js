@@ -1,5 +1,6 @@
 import { userInfo } from 'node:os';
 import pg from 'pg';
+import { CONNECTION_TIMEOUT_MS } from '../server/src/database/connectionOptions.js';
 
 const MAINTENANCE_DATABASE = 'postgres';
 
@@ -43,9 +44,10 @@ async function runMaintenance(databaseUrl, callback) {
   const databaseName = decodeURIComponent(
     new URL(databaseUrl).pathname.slice(1),
   );
-  const client = new pg.Client(
-    replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE),
-  );
+  const client = new pg.Client({
+    connectionString: replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE),
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
   await client.connect();
   try {
     await callback(client, databaseName);
