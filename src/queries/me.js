@@ -5,7 +5,7 @@ import { selectAuth } from '@store/authSlice';
 
 export const ME_QUERY_KEY = ['me'];
 
-export function useMeQuery() {
+export function useMeQuery(select) {
   const { api } = useServices();
   const { user } = useSelector(selectAuth);
   return useQuery({
@@ -13,6 +13,7 @@ export function useMeQuery() {
     queryFn: ({ signal }) => api.get('/me', { signal }),
     initialData: user,
     initialDataUpdatedAt: 0,
+    select,
     meta: { isPersisted: true },
   });
 }
