@@ -9,6 +9,7 @@ const ES_MODULE_PACKAGES = [
   '@reduxjs',
   'immer',
   '@shopify/flash-list',
+  '@notifee',
 ];
 
 module.exports = {

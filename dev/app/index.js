@@ -5,6 +5,7 @@ import { createApi } from '@services/api/createApi';
 import { createRealtime } from '@services/realtime/createRealtime';
 import { App } from '../../src/App';
 import { getApiUrlOverride, registerFonts } from './browserSetup';
+import { createPushService } from './createPushService';
 
 function createBrowserServices() {
   const baseUrl = getApiUrlOverride() ?? process.env.EXPO_PUBLIC_API_URL;
@@ -19,6 +20,7 @@ function createPhoneServices() {
   return {
     api: createApi({ baseUrl }),
     realtime: createRealtime({ baseUrl }),
+    push: createPushService(),
   };
 }
 
