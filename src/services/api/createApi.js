@@ -3,7 +3,7 @@ import axios from 'axios';
 import { ApiError, createResponseError } from './ApiError';
 import { createServerClock } from './serverClock';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 
 /**
  * The app's only HTTP client. Requests resolve to the response body and reject

@@ -1,0 +1,91 @@
+import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { setFieldErrors } from '@utils/formErrors';
+import { getPhotoId } from './useDraftPhotos';
+import { useSubmitFeedback } from './useSubmitFeedback';
+
+/**
+ * Sends a draft from useDraftForm: through `updatePost(postId, content)` if
+ * `postId` is given, and otherwise through `createPost(content, idempotencyKey)`.
+ * The draft is cleared, and `onSubmitted(post)` called, once the server confirms.
+ */
+export function useSubmitDraft(
+  draft,
+  { createPost, updatePost, postId, onSubmitted },
+) {
+  const { form, photos } = draft;
+  const feedback = useSubmitFeedback(postId ? 'edit' : 'post');
+  const isSubmittingRef = useRef(false);
+  const [isSubmitting, setIsSubmitting] = useState(false);
+
+  async function sendValues(values, targetPostId) {
+    const content = { ...values, photoUrls: await photos.uploadPhotos() };
+    return targetPostId
+      ? updatePost(targetPostId, content)
+      : createPost(content, await draft.getIdempotencyKey());
+  }
+
+  async function sendWithPhotoRetry(values, targetPostId) {
+    try {
+      return await sendValues(values, targetPostId);
+    } catch (error) {
+      if (error.fields?.photoUrls !== 'unavailable') {
+        throw error;
+      }
+      // The server deletes an unattached photo after 24 hours.
+      photos.resetUploads();
+      return sendValues(values, targetPostId);
+    }
+  }
+
+  async function submitValues(values, targetPostId) {
+    Keyboard.dismiss();
+    setIsSubmitting(true);
+    const submittedInput = serializeInput(form.getValues());
+    const post = await sendWithPhotoRetry(values, targetPostId);
+    if (serializeInput(form.getValues()) === submittedInput) {
+      await draft.clearDraft();
+    } else {
+      feedback.showChangesKept();
+    }
+    onSubmitted(post);
+  }
+
+  function submitAsNewPost() {
+    draft.renewIdempotencyKey();
+    return submitForm();
+  }
+
+  function handleError(error, targetPostId) {
+    if (error.code === 'already_posted') {
+      feedback.showAlreadyPosted({
+        onUpdate: () => submitForm(error.id),
+        onPostAsNew: submitAsNewPost,
+      });
+    } else if (!setFieldErrors(form, error)) {
+      feedback.showFailure(error, () => submitForm(targetPostId));
+    }
+  }
+
+  async function submitForm(targetPostId) {
+    if (isSubmittingRef.current) {
+      return;
+    }
+    isSubmittingRef.current = true;
+    try {
+      await form.handleSubmit(values => submitValues(values, targetPostId))();
+    } catch (error) {
+      handleError(error, targetPostId);
+    } finally {
+      isSubmittingRef.current = false;
+      setIsSubmitting(false);
+    }
+  }
+
+  return { submitDraft: () => submitForm(postId), isSubmitting };
+}
+
+/** Serializes what the member entered, which excludes the photos' upload URLs. */
+function serializeInput(values) {
+  return JSON.stringify({ ...values, photos: values.photos.map(getPhotoId) });
+}
