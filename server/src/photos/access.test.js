@@ -15,6 +15,10 @@ import {
   VALID_QUESTION,
   VALID_REPLY,
 } from '../../../test/support/factories.js';
+import {
+  applyModeration,
+  createModerator,
+} from '../../../test/support/moderation.js';
 import { createPhoto } from '../../../test/support/photos.js';
 import { startTestServer } from '../../../test/support/testServer.js';
 import { deleteExpiredPhotos } from './expiry.js';
@@ -22,10 +26,8 @@ import { parsePhotoId } from './photoUrl.js';
 
 const server = await startTestServer();
 after(server.stop);
-const [author, reader, moderator] = await createMembers(server, 3);
-await server.database.query(
-  sql`UPDATE members SET is_moderator = true WHERE id = ${moderator.id}`,
-);
+const [author, reader] = await createMembers(server, 2);
+const moderator = await createModerator(server);
 
 async function createQuestionWithPhoto() {
   const { url } = await createPhoto(author);
@@ -104,10 +106,7 @@ for (const [postType, collection, createPostWithPhoto] of [
   test(`serves a hidden ${postType}'s photo to its author and moderators`, async () => {
     const { url, [postType]: post } = await createPostWithPhoto();
 
-    assertStatus(
-      await moderator.post(`/moderation/${postType}/${post.id}/hide`),
-      204,
-    );
+    await applyModeration(moderator, 'hide', postType, post);
 
     assert.deepEqual(await listAuthorizedRoles(url), ['author', 'moderator']);
   });
@@ -124,10 +123,7 @@ for (const [postType, collection, createPostWithPhoto] of [
 test("hides a reply's photo with its question", async () => {
   const { url, question } = await createReplyWithPhoto();
 
-  assertStatus(
-    await moderator.post(`/moderation/question/${question.id}/hide`),
-    204,
-  );
+  await applyModeration(moderator, 'hide', 'question', question);
 
   assertError(await reader.get(url), 404, 'not_found');
 });

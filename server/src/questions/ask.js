@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@lamplike/rules';
 import sql from 'sql-template-tag';
 import { attachPhotos } from '../photos/attach.js';
 import { createPostOnce } from '../posts/idempotency.js';
+import { indexQuestion } from '../search/indexing.js';
 import { adjustQuestionCount } from './counters.js';
 import { getQuestion } from './read.js';
 
@@ -42,6 +43,7 @@ async function insertQuestion(
     content.photoUrls,
     now,
   );
+  await indexQuestion(transaction, questionId, content);
   await adjustQuestionCount(transaction, authorId, 1);
   return questionId;
 }

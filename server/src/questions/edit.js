@@ -4,6 +4,7 @@ import { ApiError } from '../errors.js';
 import { replacePhotos } from '../photos/attach.js';
 import { lockOwnQuestion } from '../posts/locks.js';
 import { assertNotHidden } from '../posts/permissions.js';
+import { indexQuestion } from '../search/indexing.js';
 import { getQuestion } from './read.js';
 
 export function editQuestion({ database, clock }, viewer, questionId, content) {
@@ -44,5 +45,6 @@ export async function writeQuestionContent(
     content.photoUrls,
     editedAt,
   );
+  await indexQuestion(transaction, questionId, content);
   transaction.publishAfterCommit({ type: 'thread.changed', questionId });
 }

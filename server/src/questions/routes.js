@@ -2,6 +2,7 @@ import {
   FEED_FILTERS,
   idSchema,
   questionSchema,
+  searchQuerySchema,
   subjectSchema,
 } from '@lamplike/rules';
 import * as z from 'zod';
@@ -23,11 +24,12 @@ export const questionRoutes = [
   {
     method: 'get',
     path: '/questions',
-    summary: 'List questions, newest first',
+    summary: 'List or search questions, newest first',
     access: ACCESS.member,
     query: pageQuerySchema.extend({
       filter: z.enum(FEED_FILTERS).default('all'),
       subject: subjectSchema.optional(),
+      q: searchQuerySchema.optional(),
     }),
     response: createPageResponse(questionResponse),
     handle: ({ database }, { viewer, query }) =>

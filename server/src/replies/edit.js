@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 import { replacePhotos } from '../photos/attach.js';
 import { lockOwnReply } from '../posts/locks.js';
 import { assertNotHidden } from '../posts/permissions.js';
+import { indexReply } from '../search/indexing.js';
 import { getReply } from './read.js';
 
 export function editReply({ database, clock }, viewer, replyId, content) {
@@ -29,5 +30,6 @@ export async function writeReplyContent(transaction, reply, content, editedAt) {
     content.photoUrls,
     editedAt,
   );
+  await indexReply(transaction, { questionId, replyId: reply.id }, content);
   transaction.publishAfterCommit({ type: 'thread.changed', questionId });
 }

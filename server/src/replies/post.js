@@ -6,6 +6,7 @@ import { createPostOnce } from '../posts/idempotency.js';
 import { lockQuestion } from '../posts/locks.js';
 import { awardAnswerRewards } from '../rewards/answerRewards.js';
 import { awardGrowthTitles } from '../rewards/growthTitles.js';
+import { indexReply } from '../search/indexing.js';
 import { adjustReplyCounts } from './counters.js';
 import { getReply } from './read.js';
 
@@ -68,6 +69,7 @@ export async function insertReply(
     content.photoUrls,
     now,
   );
+  await indexReply(transaction, { questionId, replyId }, content);
 
   const reply = {
     id: replyId,
