@@ -1,20 +1,13 @@
 import pino from 'pino';
 
-const EMAIL_ADDRESS = /[\w.!#$%&'*+=?^`{|}~-]{1,254}@[\w-]+(?:\.[\w-]+)+/g;
-
-// A mail server's refusal quotes the recipient.
-function maskEmailAddresses(text) {
-  return text?.replace(EMAIL_ADDRESS, '[email]');
-}
-
 // An allow-list, because pg and body-parser attach row values and request
 // bodies to their errors.
 function serializeError(error) {
   return {
     type: error.name,
     code: error.code,
-    message: maskEmailAddresses(error.message),
-    stack: maskEmailAddresses(error.stack),
+    message: error.message,
+    stack: error.stack,
     cause:
       error.cause instanceof Error ? serializeError(error.cause) : undefined,
   };

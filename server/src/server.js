@@ -1,9 +1,9 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { createApp } from './app.js';
 import { createDatabase } from './database/database.js';
 import { applyMigrations } from './database/migrate.js';
 import { startGuideWorker } from './guide/worker.js';
+import { closeHttpServer, createHttpServer } from './http/httpServer.js';
 import { createRateLimits } from './rateLimits.js';
 import { EventBus } from './realtime/EventBus.js';
 import { startSocketServer } from './realtime/socketServer.js';
@@ -21,9 +21,9 @@ export async function startServer({
   middleware = [],
   guidePollIntervalMs,
 }) {
-  await applyMigrations(settings.DATABASE_URL, logger);
+  await applyMigrations(settings, logger);
 
-  const eventBus = new EventBus(settings.DATABASE_URL, logger);
+  const eventBus = new EventBus(settings, logger);
   const database = createDatabase({
     settings,
     logger,
@@ -40,7 +40,7 @@ export async function startServer({
     rateLimits,
   };
 
-  const httpServer = createServer(createApp(services, middleware));
+  const httpServer = createHttpServer(createApp(services, middleware));
   await eventBus.connect();
   try {
     await once(httpServer.listen(settings.PORT, settings.HOST), 'listening');
@@ -56,7 +56,7 @@ export async function startServer({
   async function stop() {
     await guideWorker.stop();
     socketServer.close();
-    await once(httpServer.close(), 'close');
+    await closeHttpServer(httpServer);
     await eventBus.close();
     await database.close();
   }

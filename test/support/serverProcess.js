@@ -5,6 +5,7 @@ import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 import { createHttpClient } from './httpClient.js';
 import { startTcpServer } from './tcpServer.js';
+import { TEST_ENVIRONMENT } from './testEnvironment.js';
 
 const MAIN_PATH = fileURLToPath(
   new URL('../../server/src/main.js', import.meta.url),
@@ -18,13 +19,9 @@ export async function spawnServerProcess(environment) {
   const droppingServer = await startTcpServer(socket => socket.destroy());
   const child = spawn(process.execPath, [MAIN_PATH], {
     env: {
+      ...TEST_ENVIRONMENT,
       SMTP_URL: `smtp://127.0.0.1:${droppingServer.port}`,
-      MAIL_FROM: 'Lamplike <hello@example.org>',
       AI_BASE_URL: `http://127.0.0.1:${droppingServer.port}/v1`,
-      AI_MODEL: 'test-model',
-      DATABASE_POOL_SIZE: '5',
-      PORT: '0',
-      RATE_LIMIT_SCALE: '1000',
       // pg uses these when DATABASE_URL has no user name or password.
       USER: process.env.USER,
       PGUSER: process.env.PGUSER,

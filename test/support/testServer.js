@@ -5,17 +5,7 @@ import { parseSettings } from '../../server/src/settings.js';
 import { createHttpClient } from './httpClient.js';
 import { createTestClock } from './testClock.js';
 import { createTestDatabase } from './testDatabase.js';
-
-/** SMTP_URL and AI_BASE_URL only satisfy validation: tests hand in their own services. */
-const TEST_ENVIRONMENT = {
-  SMTP_URL: 'smtp://mail.invalid',
-  MAIL_FROM: 'Lamplike <hello@example.org>',
-  AI_BASE_URL: 'http://model.invalid/v1',
-  AI_MODEL: 'test-model',
-  DATABASE_POOL_SIZE: '5',
-  PORT: '0',
-  RATE_LIMIT_SCALE: '1000',
-};
+import { TEST_ENVIRONMENT } from './testEnvironment.js';
 
 const GUIDE_POLL_INTERVAL_MS = 20;
 
@@ -27,6 +17,9 @@ export async function startTestServer({ environment, ...overrides } = {}) {
   const testDatabase = await createTestDatabase();
   const settings = parseSettings({
     ...TEST_ENVIRONMENT,
+    // These two only satisfy validation: tests hand in their own services.
+    SMTP_URL: 'smtp://mail.invalid',
+    AI_BASE_URL: 'http://model.invalid/v1',
     DATABASE_URL: testDatabase.url,
     ...environment,
   });

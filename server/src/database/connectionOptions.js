@@ -1,13 +1,16 @@
-export const CONNECTION_TIMEOUT_MS = 5000;
-const QUERY_TIMEOUT_MS = 8000;
+/** For one-off connections, which have no query timeout. */
+export const CONNECTION_TIMEOUT_MS = 10_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
-export function getConnectionOptions(databaseUrl) {
+export function getConnectionOptions(settings) {
+  const timeoutMs = settings.DATABASE_TIMEOUT_SECONDS * 1000;
   return {
-    connectionString: databaseUrl,
+    connectionString: settings.DATABASE_URL,
     application_name: 'lamplike',
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    query_timeout: QUERY_TIMEOUT_MS,
+    connectionTimeoutMillis: timeoutMs,
+    query_timeout: timeoutMs,
+    // query_timeout only abandons a statement; this also stops it in PostgreSQL.
+    statement_timeout: timeoutMs,
     // Releases the row locks of a process that lost its network mid-transaction.
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   };

@@ -10,7 +10,7 @@ import { createQueryMethods } from './queryMethods.js';
  */
 export function createDatabase({ settings, logger, publishEvent }) {
   const pool = new pg.Pool({
-    ...getConnectionOptions(settings.DATABASE_URL),
+    ...getConnectionOptions(settings),
     max: settings.DATABASE_POOL_SIZE,
   });
   // An 'error' event without a listener ends the process. The pool repeats the

@@ -10,7 +10,8 @@ const UNAVAILABLE_SQLSTATE_PREFIXES = [
   '55000', // database not accepting connections
   '57', // operator intervention or statement timeout
 ];
-const UNIQUE_VIOLATION = '23505';
+// Raised by the reject_deleted_member triggers.
+const DELETED_MEMBER_SQLSTATE = 'LL401';
 
 export function createUnavailableError(cause) {
   return new ApiError('database_unavailable', 'The database is unreachable.', {
@@ -20,14 +21,13 @@ export function createUnavailableError(cause) {
 
 /** Converts a failed query's error to a 503 unless the statement was at fault. */
 export function translateQueryError(error) {
+  if (error.code === DELETED_MEMBER_SQLSTATE) {
+    return new ApiError('unauthenticated', error.message);
+  }
   const isStatementError =
     error instanceof pg.DatabaseError &&
     !UNAVAILABLE_SQLSTATE_PREFIXES.some(prefix =>
       error.code.startsWith(prefix),
     );
   return isStatementError ? error : createUnavailableError(error);
-}
-
-export function isUniqueViolation(error, constraintName) {
-  return error.code === UNIQUE_VIOLATION && error.constraint === constraintName;
 }

@@ -7,10 +7,10 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(
 );
 
 /** Applies pending migrations. Concurrent callers wait on an advisory lock. */
-export async function applyMigrations(databaseUrl, logger) {
+export async function applyMigrations(settings, logger) {
   const migrations = await runner({
     databaseUrl: {
-      connectionString: databaseUrl,
+      connectionString: settings.DATABASE_URL,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     },
     dir: MIGRATIONS_DIRECTORY,

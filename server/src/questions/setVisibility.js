@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { getVisibleCountDelta } from '../posts/visibility.js';
+import { refreshThreadLampVisibility } from '../weekly/lampVisibility.js';
 import { adjustQuestionCount, adjustThreadAnswerCounts } from './counters.js';
 
 /** Hides, restores or deletes a locked question and updates the counters it affects. */
@@ -9,6 +10,7 @@ export async function setQuestionVisibility(transaction, question, visibility) {
   }
   await transaction.query(sql`
     UPDATE questions SET visibility = ${visibility} WHERE id = ${question.id}`);
+  await refreshThreadLampVisibility(transaction, question.id);
   if (visibility === 'hidden') {
     await adjustThreadAnswerCounts(transaction, question, -1);
   }

@@ -21,7 +21,7 @@ const RECONNECT_BACKOFF = {
  * cluster-wide lock that serializes all commits.
  */
 export class EventBus extends EventEmitter {
-  #databaseUrl;
+  #connectionOptions;
   #logger;
   #client = null;
   #pendingPayloads = [];
@@ -29,14 +29,14 @@ export class EventBus extends EventEmitter {
   #healthCheckTimer;
   #closeController = new AbortController();
 
-  constructor(databaseUrl, logger) {
+  constructor(settings, logger) {
     super();
-    this.#databaseUrl = databaseUrl;
+    this.#connectionOptions = getConnectionOptions(settings);
     this.#logger = logger;
   }
 
   async connect() {
-    const client = new pg.Client(getConnectionOptions(this.#databaseUrl));
+    const client = new pg.Client(this.#connectionOptions);
     client.on('error', error => this.#handleConnectionLoss(client, error));
     client.on('notification', ({ payload }) =>
       this.emit('event', JSON.parse(payload)),

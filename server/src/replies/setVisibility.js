@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { getVisibleCountDelta } from '../posts/visibility.js';
 import { refreshAnsweredFlag } from '../questions/counters.js';
+import { refreshReplyLampVisibility } from '../weekly/lampVisibility.js';
 import { adjustReplyCounts } from './counters.js';
 
 /** Hides, restores or deletes a locked reply and updates the counters it affects. */
@@ -11,6 +12,7 @@ export async function setReplyVisibility(transaction, reply, visibility) {
   const questionId = reply.question.id;
   await transaction.query(sql`
     UPDATE replies SET visibility = ${visibility} WHERE id = ${reply.id}`);
+  await refreshReplyLampVisibility(transaction, reply.id);
   await adjustReplyCounts(
     transaction,
     reply,
