@@ -21,3 +21,9 @@ export function assertFieldErrors(response, expectedFields) {
   assertError(response, 400, 'invalid_request');
   assert.deepEqual(response.body.error.fields, expectedFields);
 }
+
+/** Compares only the properties that `expected` has. */
+export function assertProperties(actual, expected) {
+  const entries = Object.keys(expected).map(key => [key, actual[key]]);
+  assert.deepEqual(Object.fromEntries(entries), expected);
+}

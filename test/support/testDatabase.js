@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import pg from 'pg';
 import {
   createDatabaseIfMissing,
   dropDatabase,
@@ -12,4 +13,15 @@ export async function createTestDatabase() {
   const url = replaceDatabaseName(getDevelopmentDatabaseUrl(), name);
   await createDatabaseIfMissing(url);
   return { url, drop: () => dropDatabase(url) };
+}
+
+/** Runs one statement on a connection of its own and returns the rows. */
+export async function queryDatabase(databaseUrl, statement) {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  try {
+    return (await client.query(statement)).rows;
+  } finally {
+    await client.end();
+  }
 }
