@@ -24,9 +24,3 @@ CREATE INDEX lumen_entries_by_time ON lumen_entries (member_id, reason, created_
 
 -- For the weekly streak.
 CREATE INDEX replies_by_author_and_time ON replies (author_id, created_at);
-
--- For Weekly, which reads a week's lamps from the first index alone and finds
--- the replies to leave out with the other two.
-CREATE INDEX lamps_by_time ON lamps (created_at) INCLUDE (id, reply_id, giver_id, receiver_id);
-CREATE INDEX replies_not_visible ON replies (id) WHERE visibility <> 'visible';
-CREATE INDEX questions_hidden ON questions (id) WHERE visibility = 'hidden';

@@ -1,7 +1,6 @@
 import sql from 'sql-template-tag';
 import { getCalendar } from '../calendar.js';
 import { MEMBER_COLUMNS, presentMember } from '../members/present.js';
-import { IS_REPLY_PUBLIC } from '../posts/visibility.js';
 
 const TOP_GIVER_COUNT = 5;
 const RELIABLE_GUIDE_LAMP_COUNT = 3;
@@ -10,42 +9,46 @@ export async function getWeeklyHighlights({ database, clock }, viewer) {
   const { timezone, language } = await database.queryRow(sql`
     SELECT timezone, language FROM members WHERE id = ${viewer.id}`);
   const { startsAt, endsAt } = getCalendar(timezone, clock.now()).week;
-  const rows = await queryHighlightedMembers(database, startsAt, endsAt);
-  // Case only orders names that are otherwise equal, and no two nicknames are.
-  const collator = new Intl.Collator(language);
-  rows.sort((left, right) => collator.compare(left.nickname, right.nickname));
+  const isCountedLamp = sql`is_public AND created_at >= ${startsAt} AND created_at < ${endsAt}`;
+  const [giverRows, guideRows] = await Promise.all([
+    queryTopGivers(database, isCountedLamp),
+    queryReliableGuides(database, isCountedLamp),
+  ]);
   return {
     startsAt,
     endsAt,
-    litTheMost: rows.filter(row => row.role === 'giver').map(presentMember),
-    reliableGuides: rows.filter(row => row.role === 'guide').map(presentMember),
+    litTheMost: presentAlphabetically(giverRows, language),
+    reliableGuides: presentAlphabetically(guideRows, language),
   };
 }
 
-export function queryHighlightedMembers(database, startsAt, endsAt) {
-  // Among givers with equal counts, the earliest last lamp reached that count first.
+// Among equal counts, the giver with the earliest last lamp reached it first.
+function queryTopGivers(database, isCountedLamp) {
   return database.queryRows(sql`
-    WITH week_lamps AS (
-      SELECT lamp.id, lamp.giver_id, lamp.receiver_id, lamp.created_at, r.author_id <> q.author_id AS is_on_answer
-      FROM lamps lamp
-      JOIN replies r ON r.id = lamp.reply_id
-      JOIN questions q ON q.id = r.question_id
-      WHERE lamp.created_at >= ${startsAt} AND lamp.created_at < ${endsAt} AND ${IS_REPLY_PUBLIC}
-    ), givers AS (
-      SELECT giver_id, count(*) AS lamp_count, max(id) AS last_lamp_id
-      FROM week_lamps GROUP BY giver_id
-      ORDER BY lamp_count DESC, last_lamp_id
-    ), guides AS (
-      SELECT receiver_id FROM week_lamps WHERE is_on_answer
-      GROUP BY receiver_id HAVING count(*) >= ${RELIABLE_GUIDE_LAMP_COUNT}
-    )
-    (
-      SELECT 'giver' AS role, ${MEMBER_COLUMNS}
-      FROM givers JOIN members m ON m.id = giver_id AND m.deleted_at IS NULL
-      ORDER BY lamp_count DESC, last_lamp_id
+    SELECT ${MEMBER_COLUMNS} FROM members m
+    WHERE m.id = ANY(ARRAY(
+      SELECT giver_id FROM lamps WHERE ${isCountedLamp}
+        AND NOT EXISTS (SELECT FROM members WHERE id = giver_id AND deleted_at IS NOT NULL)
+      GROUP BY giver_id
+      ORDER BY count(*) DESC, max(id)
       LIMIT ${TOP_GIVER_COUNT}
-    )
-    UNION ALL
-    SELECT 'guide', ${MEMBER_COLUMNS}
-    FROM guides JOIN members m ON m.id = receiver_id AND m.deleted_at IS NULL`);
+    ))`);
+}
+
+function queryReliableGuides(database, isCountedLamp) {
+  return database.queryRows(sql`
+    SELECT ${MEMBER_COLUMNS} FROM members m
+    WHERE m.deleted_at IS NULL AND m.id = ANY(ARRAY(
+      SELECT receiver_id FROM lamps WHERE ${isCountedLamp}
+      GROUP BY receiver_id
+      HAVING count(*) >= ${RELIABLE_GUIDE_LAMP_COUNT}
+    ))`);
+}
+
+// The collator compares letters first; case and accents only break ties.
+function presentAlphabetically(rows, language) {
+  const collator = new Intl.Collator(language);
+  return rows
+    .map(presentMember)
+    .sort((left, right) => collator.compare(left.nickname, right.nickname));
 }

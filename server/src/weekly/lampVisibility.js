@@ -1,0 +1,18 @@
+// Keeps lamps.is_public, which Weekly reads, in step with a locked thread.
+import sql from 'sql-template-tag';
+import { IS_REPLY_PUBLIC } from '../posts/visibility.js';
+
+export function refreshReplyLampVisibility(transaction, replyId) {
+  return refreshLampVisibility(transaction, sql`r.id = ${replyId}`);
+}
+
+export function refreshThreadLampVisibility(transaction, questionId) {
+  return refreshLampVisibility(transaction, sql`q.id = ${questionId}`);
+}
+
+async function refreshLampVisibility(transaction, replyCondition) {
+  await transaction.query(sql`
+    UPDATE lamps SET is_public = NOT is_public
+    FROM replies r JOIN questions q ON q.id = r.question_id
+    WHERE ${replyCondition} AND lamps.reply_id = r.id AND is_public <> ${IS_REPLY_PUBLIC}`);
+}
