@@ -1,7 +1,7 @@
 import { userInfo } from 'node:os';
 import pg from 'pg';
-import { CONNECTION_TIMEOUT_MS } from '../server/src/database/connectionOptions.js';
 
+const CONNECTION_TIMEOUT_MS = 10_000;
 const MAINTENANCE_DATABASE = 'postgres';
 
 /** Returns DATABASE_URL, or a local default with the role that psql would use. */

@@ -40,7 +40,7 @@ export async function signInWithCode({ database, clock }, { email, code }) {
 function lockOrCreateAccount(transaction, email, now) {
   return transaction.queryRow(sql`
     INSERT INTO accounts (email, is_email_verified, created_at) VALUES (${email}, true, ${now})
-    ON CONFLICT (email) DO UPDATE SET email = excluded.email
+    ON CONFLICT (email) DO UPDATE SET created_at = accounts.created_at
     RETURNING id, is_email_verified`);
 }
 

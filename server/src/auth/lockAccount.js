@@ -7,7 +7,7 @@ import { ApiError } from '../errors.js';
  */
 export async function lockAccount(transaction, viewer) {
   await transaction.query(
-    sql`SELECT FROM accounts WHERE id = ${viewer.accountId} FOR UPDATE`,
+    sql`SELECT FROM accounts WHERE id = ${viewer.accountId} FOR NO KEY UPDATE`,
   );
   // A separate statement, so that it sees what the previous lock holder committed.
   const { rowCount } = await transaction.query(

@@ -1,4 +1,5 @@
 import {
+  accountDeletionSchema,
   idSchema,
   onboardingSchema,
   profileUpdateSchema,
@@ -9,6 +10,7 @@ import { ACCESS } from '../http/access.js';
 import { idParamsSchema } from '../http/input.js';
 import { createPageResponse } from '../http/responses.js';
 import { blockMember, listBlockedMembers, unblockMember } from './blocks.js';
+import { deleteAccount } from './deletion/deleteAccount.js';
 import { onboardMember } from './onboard.js';
 import { getOwnProfile, getProfile } from './profile.js';
 import { memberResponse, meResponse, profileResponse } from './responses.js';
@@ -45,6 +47,16 @@ export const memberRoutes = [
     response: meResponse,
     handle: (services, { viewer, body }) =>
       updateProfile(services, viewer, body),
+  },
+  {
+    method: 'delete',
+    path: '/me',
+    summary: 'Delete my account',
+    access: ACCESS.account,
+    body: accountDeletionSchema,
+    status: 204,
+    handle: (services, { viewer, body }) =>
+      deleteAccount(services, viewer, body),
   },
   {
     method: 'get',
