@@ -7,6 +7,7 @@ import {
   TEXT_LIMITS,
 } from '@lamplike/rules';
 import { findCardJson } from './cardJson.js';
+import { convertLatexCommands } from './latex.js';
 import { stripMarkup } from './markup.js';
 import { ModelError } from './ModelError.js';
 import { stripReasoning } from './reasoning.js';
@@ -30,7 +31,8 @@ export function parseCard(completion) {
       `The completion has ${answer.length} characters; the maximum is ${MAX_ANSWER_LENGTH}.`,
     );
   }
-  const fields = findCardJson(normalizeBody(answer)) ?? { explanation: answer };
+  const text = convertLatexCommands(normalizeBody(answer));
+  const fields = findCardJson(text) ?? { explanation: text };
   const body = parseExplanation(fields.explanation);
   return {
     analogyLead: parseLead(fields.lead),

@@ -1,7 +1,7 @@
 import { jsonrepair } from 'jsonrepair';
 import { ModelError } from './ModelError.js';
 
-const OBJECT_START = /\{\s*(?:["'“][^"'”\n]+["'”]|\w+)\s*:/;
+const OBJECT_START = /\{\s*(?:["'“][^"'”\n]{1,60}["'”]|\w+)\s*:/;
 const STRING_OR_BRACE = /"(?:[^"\\]|\\.)*"?|[{}]/gs;
 const QUOTED_CARD_KEY = /["'“](?:lead|explanation|invitation)\\?["'”]\s*[:：]/i;
 const JSON_START = /^\s*(?:```\w*\s*)?(?:\{\s*"|\[\s*["{])/;
@@ -11,14 +11,15 @@ const JSON_START = /^\s*(?:```\w*\s*)?(?:\{\s*"|\[\s*["{])/;
  * prose. Throws if it is JSON that holds no card, which must not be posted.
  */
 export function findCardJson(text) {
-  const sources = findObjectSources(text);
+  const { sources, unclosedSource } = findObjectSources(text);
   // The last one, because a model may first repeat the prompt's template.
   const cardJson = sources.map(parseJson).flatMap(collectCardObjects).at(-1);
   if (cardJson) {
     return cardJson;
   }
   // Prose about programming may quote a small object.
-  const isMostlyJson = sources.join('').length > text.length / 2;
+  const jsonLength = sources.join('').length + unclosedSource.length;
+  const isMostlyJson = jsonLength > text.length / 2;
   if (isMostlyJson || JSON_START.test(text) || QUOTED_CARD_KEY.test(text)) {
     throw new ModelError(
       'malformed_json',
@@ -28,7 +29,7 @@ export function findCardJson(text) {
   return null;
 }
 
-/** Returns the source of each top-level object, up to the first unclosed one. */
+/** Finds top-level objects. An unclosed one is kept apart: jsonrepair would complete it. */
 function findObjectSources(text) {
   const sources = [];
   let remainingText = text;
@@ -36,12 +37,12 @@ function findObjectSources(text) {
     remainingText = remainingText.slice(remainingText.search(OBJECT_START));
     const endIndex = findClosingBraceIndex(remainingText);
     if (endIndex === -1) {
-      break;
+      return { sources, unclosedSource: remainingText };
     }
     sources.push(remainingText.slice(0, endIndex + 1));
     remainingText = remainingText.slice(endIndex + 1);
   }
-  return sources;
+  return { sources, unclosedSource: '' };
 }
 
 function findClosingBraceIndex(text) {

@@ -1,5 +1,6 @@
 // Not a Markdown parser: one would read `a*b*c` and `__init__` as emphasis.
 // These patterns match only delimiters that cannot be part of a formula.
+const ENCLOSING_FENCE = /^```\w*\n((?:(?!```).)*)\n```$/s;
 const CODE_SPAN = /(```[^`\n]*\n.*?```|\*\*`[^`\n]+`\*\*|`{1,3}[^`\n]+`{1,3})/s;
 const CODE_DELIMITERS = /^```.*\n|\n *```$|^\*{0,2}`+|`+\*{0,2}$/g;
 
@@ -9,11 +10,14 @@ const PROSE_REPLACEMENTS = {
   heading: [/(?<=\n)#{1,6} +/g, ''],
   blockQuote: [/(?<=\n)> +/g, ''],
   bullet: [/(?<=\n)( *)[*-] +/g, '$1• '],
-  bold: [/(?<![\w*)])(\*{2,3})(?!\s)([^*\n]+)(?<!\s)\1(?![\w*])/g, '$2'],
   italic: [/(?<![\p{L}\p{N}*)])\*(?!\s)([^*\n]+)(?<!\s)\*(?![\w*(])/gu, '$1'],
+  bold: [/(?<![\w*)])(\*{2,3})(?!\s)([^*\n]+)(?<!\s)\1(?![\w*])/g, '$2'],
+  underscoreItalic: [/(?<!\S)_(?!\s)([^_\n]+)(?<!\s)_(?!\w)/g, '$1'],
+  tableRule: [/\n\|[-:| ]+\|$/gm, ''],
+  tableRow: [/(?<=\n)\| (.+) \|$/gm, '$1'],
   link: [/!?\[([^[\]\n]+)\]\((https?:[^\s)]+)\)/g, '$1 ($2)'],
   escapedParagraphBreak: [/(?:<br ?\/?>|\\n){2,}/g, '\n\n'],
-  latexDelimiter: [/\\[([] ?| ?\\[)\]]/g, ''],
+  bracketMath: [/\\[([]\s?([^\\]+?)\s?\\[)\]]/g, '$1'],
   dollarMath: [/(?<![\w$])(\${1,2})(?!\s)([^$\n]+)(?<!\s)\1(?![\w$])/g, '$2'],
 };
 
@@ -21,7 +25,7 @@ const PROSE_REPLACEMENTS = {
 export function stripMarkup(text) {
   // The added line break lets line-start patterns match on the first line.
   // split() puts the captured code spans at odd indexes.
-  return `\n${text}`
+  return `\n${text.replace(ENCLOSING_FENCE, '$1')}`
     .split(CODE_SPAN)
     .map((span, index) =>
       index % 2 === 1

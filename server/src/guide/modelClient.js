@@ -35,8 +35,8 @@ export function createModelClient(settings) {
     // Unlike axios's `timeout`, a signal also covers a slowly sent body.
     const timeoutSignal = AbortSignal.timeout(timeoutSeconds * 1000);
     try {
-      // No temperature, token limit or response_format: each of them makes
-      // some server or model answer 400.
+      // No temperature, token limit or response_format: servers and models
+      // differ in which of them they accept.
       return await httpClient.post(
         '/chat/completions',
         { model: settings.AI_MODEL, messages, stream: false },

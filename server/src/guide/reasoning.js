@@ -1,11 +1,20 @@
-const START_TAG =
-  /<(?:think|thinking|thought|reasoning)>|\[THINK\]|<\|channel\|>analysis/;
-const END_TAG =
-  /<\/(?:think|thinking|thought|reasoning)>|\[\/THINK\]|<\|channel\|>final<\|message\|>/i;
+const TAG_PAIRS = [
+  {
+    start: /<(?:think|thinking|thought|reasoning)>/,
+    end: /<\/(?:think|thinking|thought|reasoning)>/,
+  },
+  { start: /\[THINK\]/, end: /\[\/THINK\]/ },
+  { start: /<\|channel\|>analysis/, end: /<\|channel\|>final<\|message\|>/ },
+  { start: /<\|channel>thought/, end: /<channel\|>/ },
+];
+const START_SOURCE = TAG_PAIRS.map(({ start }) => start.source).join('|');
+const END_SOURCE = TAG_PAIRS.map(({ end }) => end.source).join('|');
+
 const REASONING_BLOCK = new RegExp(
-  `(?:${START_TAG.source}).*?(?:${END_TAG.source}|$)`,
+  `(?:${START_SOURCE}).*?(?:${END_SOURCE}|$)`,
   'gis',
 );
+const END_TAG = new RegExp(END_SOURCE, 'i');
 
 /**
  * Removes the reasoning that some servers leave in a completion's content. An
