@@ -2,8 +2,10 @@ import '../../src/polyfills';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { createApi } from '@services/api/createApi';
+import { phonePhotoService } from '@services/photos/phonePhotoService';
 import { createRealtime } from '@services/realtime/createRealtime';
 import { App } from '../../src/App';
+import { browserPhotoService } from './browserPhotoService';
 import { getApiUrlOverride, registerFonts } from './browserSetup';
 import { createPushService } from './createPushService';
 
@@ -12,6 +14,7 @@ function createBrowserServices() {
   return {
     api: createApi({ baseUrl }),
     realtime: createRealtime({ baseUrl }),
+    photos: browserPhotoService,
   };
 }
 
@@ -20,6 +23,7 @@ function createPhoneServices() {
   return {
     api: createApi({ baseUrl }),
     realtime: createRealtime({ baseUrl }),
+    photos: phonePhotoService,
     push: createPushService(),
   };
 }

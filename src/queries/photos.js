@@ -1,4 +1,5 @@
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { createPhotoRequest } from '@services/photos/createPhotoRequest';
 import { uploadPhoto } from '@services/photos/uploadPhoto';
 import { useServices } from '@services/ServicesProvider';
@@ -6,18 +7,22 @@ import { useServices } from '@services/ServicesProvider';
 /** Returns the expo-image source of a server photo. `size` is `thumb` or `full`. */
 export function usePhotoSource(photoUrl, size) {
   const { api } = useServices();
-  return createPhotoRequest(api, photoUrl, { size });
+  return useMemo(
+    () => photoUrl && createPhotoRequest(api, photoUrl, { size }),
+    [api, photoUrl, size],
+  );
 }
 
 /** Returns the expo-image source of a DraftPhoto, preferring its local copy. */
 export function useDraftPhotoSource({ fileName, url }) {
-  const { api, photos } = useServices();
+  const { photos } = useServices();
+  const serverSource = usePhotoSource(url, 'thumb');
   const { data: fileUri } = useQuery({
     queryKey: ['photoFileUri', fileName],
     queryFn: fileName ? () => photos.getFileUri(fileName) : skipToken,
     staleTime: Infinity,
   });
-  return fileName ? fileUri : createPhotoRequest(api, url, { size: 'thumb' });
+  return fileName ? fileUri : serverSource;
 }
 
 /** The mutation takes `{ source, maxCount }` and calls `onPicked(fileNames)`. */

@@ -1,71 +1,99 @@
+import { MINUTE_MS } from '@lamplike/rules';
+import {
+  keepPreviousData,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { useServices } from '@services/ServicesProvider';
+import { truncatePages } from './client/serializeCache';
 import { useCursorList } from './useCursorList';
 
 /** The prefix of every paginated list of questions. */
-export const QUESTION_LISTS_QUERY_KEY = ['questionLists'];
+export const QUESTION_LISTS_QUERY_KEY = ['questions'];
+export const MEMBER_QUESTIONS_QUERY_KEY = [
+  ...QUESTION_LISTS_QUERY_KEY,
+  'member',
+];
 
-// An automatic refetch requests every loaded page, one after another.
-const MAX_REFETCHED_PAGE_COUNT = 3;
-
-function shouldRefetchList({ state }) {
-  return (state.data?.pages.length ?? 0) <= MAX_REFETCHED_PAGE_COUNT;
-}
-
-export function getFeedQueryKey({ filter, subject = null, searchQuery = '' }) {
-  return [...QUESTION_LISTS_QUERY_KEY, 'feed', filter, subject, searchQuery];
-}
+const SEARCH_CACHE_OPTIONS = { gcTime: MINUTE_MS };
 
 export function useFeed({ filter, subject, searchQuery }) {
+  const queryClient = useQueryClient();
+  const queryKey = useMemo(
+    () => [...QUESTION_LISTS_QUERY_KEY, 'feed', filter, subject, searchQuery],
+    [filter, subject, searchQuery],
+  );
+
+  // The next mount starts at the top, and its refetch requests every cached page.
+  useEffect(
+    () => () => {
+      queryClient.setQueryData(queryKey, list => truncatePages(list, 1));
+    },
+    [queryClient, queryKey],
+  );
+
   return useCursorList({
-    queryKey: getFeedQueryKey({ filter, subject, searchQuery }),
+    queryKey,
     path: '/questions',
-    params: { filter, subject, q: searchQuery || undefined },
-    refetchOnWindowFocus: shouldRefetchList,
-    refetchOnReconnect: shouldRefetchList,
-    meta: { isPersisted: !searchQuery },
+    params: { filter, subject, q: searchQuery || null },
+    refetchOnMount: 'always',
+    // These would move the list while it is being read; see useRefreshAtTop.
+    refetchOnWindowFocus: false,
+    refetchOnReconnect: false,
+    ...(searchQuery ? SEARCH_CACHE_OPTIONS : { meta: { isPersisted: true } }),
   });
 }
 
 export function useMemberQuestions(memberId) {
   return useCursorList({
-    queryKey: [...QUESTION_LISTS_QUERY_KEY, 'member', memberId],
+    queryKey: [...MEMBER_QUESTIONS_QUERY_KEY, memberId],
     path: `/users/${memberId}/questions`,
+    meta: { isPersisted: true },
   });
 }
 
-/** Returns the question from any cached list. Its `body` may be truncated. */
-export function findListedQuestion(queryClient, questionId) {
-  return queryClient
-    .getQueriesData({ queryKey: QUESTION_LISTS_QUERY_KEY })
-    .flatMap(([, list]) => list?.pages ?? [])
-    .flatMap(page => page.items)
-    .find(question => question.id === questionId);
+/** Keeps the previous title's results until those of `title` arrive. */
+export function useSimilarQuestions(title) {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: ['similarQuestions', title],
+    queryFn: ({ signal }) =>
+      title
+        ? api.get('/questions/similar', { params: { title }, signal })
+        : { items: [] },
+    placeholderData: keepPreviousData,
+    ...SEARCH_CACHE_OPTIONS,
+  });
 }
 
 export function updateListedQuestion(queryClient, question) {
-  updateListItems(queryClient, items =>
+  updateListsContaining(queryClient, question.id, items =>
     items.map(item => (item.id === question.id ? question : item)),
   );
 }
 
 export function removeListedQuestion(queryClient, questionId) {
-  updateListItems(queryClient, items =>
+  updateListsContaining(queryClient, questionId, items =>
     items.filter(item => item.id !== questionId),
   );
 }
 
-function updateListItems(queryClient, updateItems) {
-  const filters = { queryKey: QUESTION_LISTS_QUERY_KEY };
+function updateListsContaining(queryClient, questionId, updateItems) {
   queryClient.setQueriesData(
-    filters,
-    list =>
-      list && {
-        ...list,
-        pages: list.pages.map(page => ({
-          ...page,
-          items: updateItems(page.items),
-        })),
-      },
+    {
+      queryKey: QUESTION_LISTS_QUERY_KEY,
+      predicate: ({ state }) =>
+        state.data?.pages.some(page =>
+          page.items.some(item => item.id === questionId),
+        ),
+    },
+    list => ({
+      ...list,
+      pages: list.pages.map(page => ({
+        ...page,
+        items: updateItems(page.items),
+      })),
+    }),
   );
-  // setQueriesData marks a list as fresh, but only the server knows its membership.
-  queryClient.invalidateQueries({ ...filters, refetchType: 'none' });
 }

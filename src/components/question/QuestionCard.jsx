@@ -9,7 +9,10 @@ export function QuestionCard({ question, onSubjectPress }) {
   const navigation = useNavigation();
 
   function openThread() {
-    navigation.navigate('Thread', { questionId: question.id });
+    navigation.navigate('Thread', {
+      questionId: question.id,
+      title: question.title,
+    });
   }
 
   // Screen readers skip the outer Pressable, because a button cannot contain another.

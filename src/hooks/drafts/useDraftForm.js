@@ -15,10 +15,11 @@ import { useDraftPhotos } from './useDraftPhotos';
 
 /**
  * Creates a form that is stored under `draftName` whenever it differs from
- * `defaultValues`, which must include `photos`. `draftName` must not change
- * while the component is mounted.
+ * `defaultValues`, which must include `photos`. `draftName` and `defaultValues`
+ * are fixed while the component is mounted.
  */
-export function useDraftForm({ draftName, schema, defaultValues }) {
+export function useDraftForm({ draftName, schema, ...options }) {
+  const [defaultValues] = useState(options.defaultValues);
   const draftKey = getDraftKey(useSelector(selectMemberId), draftName);
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const photos = useDraftPhotos(form);

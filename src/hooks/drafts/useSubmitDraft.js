@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { setFieldErrors } from '@utils/formErrors';
@@ -7,13 +8,15 @@ import { useSubmitFeedback } from './useSubmitFeedback';
 /**
  * Sends a draft from useDraftForm: through `updatePost(postId, content)` if
  * `postId` is given, and otherwise through `createPost(content, idempotencyKey)`.
- * The draft is cleared, and `onSubmitted(post)` called, once the server confirms.
+ * Once the server confirms, the draft is cleared and, if its screen still has the
+ * focus, `onSubmitted(post)` is called.
  */
 export function useSubmitDraft(
   draft,
   { createPost, updatePost, postId, onSubmitted },
 ) {
   const { form, photos } = draft;
+  const navigation = useNavigation();
   const feedback = useSubmitFeedback(postId ? 'edit' : 'post');
   const isSubmittingRef = useRef(false);
   const [isSubmitting, setIsSubmitting] = useState(false);
@@ -43,12 +46,15 @@ export function useSubmitDraft(
     setIsSubmitting(true);
     const submittedInput = serializeInput(form.getValues());
     const post = await sendWithPhotoRetry(values, targetPostId);
-    if (serializeInput(form.getValues()) === submittedInput) {
+    const hasLaterChanges = serializeInput(form.getValues()) !== submittedInput;
+    if (!hasLaterChanges) {
       await draft.clearDraft();
-    } else {
-      feedback.showChangesKept();
     }
-    onSubmitted(post);
+    const isFocused = navigation.isFocused();
+    feedback.showSuccess({ hasLaterChanges, isFocused });
+    if (isFocused) {
+      onSubmitted(post);
+    }
   }
 
   function submitAsNewPost() {

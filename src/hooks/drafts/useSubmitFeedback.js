@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActionMenu, useToast } from '@components/common';
 import { useErrorToast } from '../useErrorToast';
@@ -9,8 +10,10 @@ export function useSubmitFeedback(mode) {
   const showToast = useToast();
   const showErrorToast = useErrorToast();
   const showActionMenu = useActionMenu();
+  const hasFailedRef = useRef(false);
 
   function showFailure(error, onRetry) {
+    hasFailedRef.current = true;
     const failureName = getFailureName(error);
     if (!failureName) {
       showErrorToast(error, onRetry);
@@ -42,11 +45,17 @@ export function useSubmitFeedback(mode) {
     });
   }
 
-  function showChangesKept() {
-    showToast({ message: t('submit.changesKept') });
+  /** An ordinary success needs no toast, because the next screen shows the post. */
+  function showSuccess({ hasLaterChanges, isFocused }) {
+    if (hasLaterChanges) {
+      showToast({ message: t('submit.changesKept') });
+    } else if (hasFailedRef.current || !isFocused) {
+      showToast({ tone: 'success', message: t(`submit.${mode}.succeeded`) });
+    }
+    hasFailedRef.current = false;
   }
 
-  return { showFailure, showAlreadyPosted, showChangesKept };
+  return { showFailure, showAlreadyPosted, showSuccess };
 }
 
 function getFailureName(error) {

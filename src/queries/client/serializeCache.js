@@ -41,7 +41,7 @@ function createQuerySnapshot(query) {
 }
 
 /** Keeps the first `pageCount` pages of an infinite query. Other data is unchanged. */
-function truncatePages(data, pageCount) {
+export function truncatePages(data, pageCount) {
   if (!data?.pages) {
     return data;
   }

@@ -1,7 +1,63 @@
 import { useTranslation } from 'react-i18next';
-import { TabScreen } from '@components/common';
+import { Button, FormScrollView, TabScreen } from '@components/common';
+import { DraftStatus } from '@components/draft/DraftStatus';
+import { useDraftForm } from '@hooks/drafts/useDraftForm';
+import { useSubmitDraft } from '@hooks/drafts/useSubmitDraft';
+import { useQuestionMutations } from '@queries/questionMutations';
+import { AiNotice } from './AiNotice';
+import { QuestionFields } from './QuestionFields';
+import { questionFormSchema } from './questionFormSchema';
+import { SimilarQuestions } from './SimilarQuestions';
 
-export function AskScreen() {
-  const { t } = useTranslation();
-  return <TabScreen title={t('tabs.Ask')} />;
+const EMPTY_VALUES = {
+  title: '',
+  body: '',
+  subject: null,
+  familiarWith: [],
+  topicInput: '',
+  photos: [],
+};
+
+export function AskScreen({ navigation }) {
+  const { t } = useTranslation('ask');
+  const draft = useDraftForm({
+    draftName: 'question',
+    schema: questionFormSchema,
+    defaultValues: EMPTY_VALUES,
+  });
+  const { submitDraft, isSubmitting } = useSubmitDraft(draft, {
+    ...useQuestionMutations(),
+    onSubmitted: openQuestion,
+  });
+
+  function openQuestion({ id: questionId }) {
+    // Going back from the thread leads to the Feed instead of an empty form.
+    navigation.navigate('Feed', { askedQuestionId: questionId });
+    navigation.navigate('Thread', { questionId });
+  }
+
+  return (
+    <TabScreen
+      title={t('common:tabs.Ask')}
+      actions={
+        <Button
+          label={t('post')}
+          isCompact
+          isLoading={isSubmitting}
+          onPress={submitDraft}
+        />
+      }
+    >
+      {!draft.isLoading && (
+        <FormScrollView>
+          <QuestionFields
+            draft={draft}
+            titleFooter={<SimilarQuestions control={draft.form.control} />}
+          />
+          <AiNotice />
+          <DraftStatus draft={draft} />
+        </FormScrollView>
+      )}
+    </TabScreen>
+  );
 }

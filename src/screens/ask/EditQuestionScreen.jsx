@@ -1,0 +1,68 @@
+import { canEditQuestion } from '@lamplike/rules';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  FormScrollView,
+  Notice,
+  StackScreen,
+} from '@components/common';
+import { DraftStatus } from '@components/draft/DraftStatus';
+import { useDraftForm } from '@hooks/drafts/useDraftForm';
+import { createAttachedPhotos } from '@hooks/drafts/useDraftPhotos';
+import { useSubmitDraft } from '@hooks/drafts/useSubmitDraft';
+import { useServerNow } from '@hooks/useServerNow';
+import { useQuestionMutations } from '@queries/questionMutations';
+import { useThread } from '@queries/thread';
+import { QuestionFields } from './QuestionFields';
+import { questionFormSchema } from './questionFormSchema';
+
+/** Opens from the question's thread, so the question is already cached. */
+export function EditQuestionScreen({ route, navigation }) {
+  const { t } = useTranslation('ask');
+  const { question } = useThread(route.params.questionId).data;
+  const draft = useDraftForm({
+    draftName: `question-edit/${question.id}`,
+    schema: questionFormSchema,
+    defaultValues: createFormValues(question),
+  });
+  const { submitDraft, isSubmitting } = useSubmitDraft(draft, {
+    ...useQuestionMutations(),
+    postId: question.id,
+    onSubmitted: () => navigation.goBack(),
+  });
+  const isEditable = canEditQuestion(question, useServerNow());
+
+  return (
+    <StackScreen
+      isModal
+      title={t('edit.title')}
+      actions={
+        <Button
+          label={t('edit.save')}
+          isCompact
+          isLoading={isSubmitting}
+          onPress={submitDraft}
+        />
+      }
+    >
+      {!isEditable && (
+        <Notice
+          tone="danger"
+          message={t('edit.closed')}
+          className="mx-4 mb-2"
+        />
+      )}
+      {!draft.isLoading && (
+        <FormScrollView>
+          <QuestionFields draft={draft} />
+          <DraftStatus draft={draft} onDiscarded={() => navigation.goBack()} />
+        </FormScrollView>
+      )}
+    </StackScreen>
+  );
+}
+
+function createFormValues({ title, body, subject, familiarWith, photoUrls }) {
+  const photos = createAttachedPhotos(photoUrls);
+  return { title, body, subject, familiarWith, topicInput: '', photos };
+}
