@@ -21,7 +21,7 @@ export async function endSessions(
 }
 
 // An account has no sockets before onboarding, while `memberId` is null.
-function publishSessionsEnded(transaction, memberId) {
+export function publishSessionsEnded(transaction, memberId) {
   if (memberId !== null) {
     transaction.publishAfterCommit({ type: 'sessions.ended', memberId });
   }

@@ -7,6 +7,11 @@ const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 // last_used_at is written at most this often, so most reads write nothing.
 const LAST_USED_PRECISION_MS = HOUR_MS;
 
+/** A session has expired if it was last used at or before the returned time. */
+export function getIdleCutoff(now) {
+  return new Date(now - SESSION_IDLE_TIMEOUT_MS);
+}
+
 export async function createSession(
   database,
   { accountId, signInMethod, now },
@@ -49,7 +54,7 @@ export async function authenticateToken({ database, clock }, token) {
 
 /** Returns those of `sessionIds` that have neither ended nor expired. */
 export async function filterActiveSessionIds({ database, clock }, sessionIds) {
-  const idleCutoff = new Date(clock.now() - SESSION_IDLE_TIMEOUT_MS);
+  const idleCutoff = getIdleCutoff(clock.now());
   const rows = await database.queryRows(sql`
     SELECT id FROM sessions WHERE id = ANY(${sessionIds}) AND last_used_at > ${idleCutoff}`);
   return rows.map(row => row.id);

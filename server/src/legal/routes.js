@@ -28,6 +28,7 @@ export const legalRoutes = PAGE_NAMES.map(pageName => ({
   summary: `Get the ${pageName} page as HTML`,
   access: ACCESS.public,
   query: languageQuerySchema,
+  responseType: 'text/html',
   sendResult: sendPage,
   handle: ({ settings }, { query }) => ({
     pageName,

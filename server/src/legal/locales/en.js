@@ -107,9 +107,7 @@ export function getEnglishPages({ AI_DELAY_MINUTES, AI_SEND_PHOTOS }) {
         },
         {
           heading: 'Deleting your account',
-          paragraphs: [
-            'Open Profile, then Settings, then Delete account. If you no longer have the app, write to us from your account’s address.',
-          ],
+          paragraphs: ['Open Profile, then Settings, then Delete account.'],
         },
       ],
     },

@@ -108,9 +108,7 @@ export function getKoreanPages({ AI_DELAY_MINUTES, AI_SEND_PHOTOS }) {
         },
         {
           heading: '계정 삭제',
-          paragraphs: [
-            '프로필에서 설정을 열고 계정 삭제를 선택하세요. 앱이 없다면 가입한 이메일 주소로 메일을 작성해 보내 주세요.',
-          ],
+          paragraphs: ['프로필에서 설정을 열고 계정 삭제를 선택하세요.'],
         },
       ],
     },

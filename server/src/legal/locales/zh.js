@@ -103,9 +103,7 @@ export function getChinesePages({ AI_DELAY_MINUTES, AI_SEND_PHOTOS }) {
         },
         {
           heading: '注销账号',
-          paragraphs: [
-            '打开个人资料，进入设置，选择注销账号。如果你已卸载应用，请用账号的邮箱给我们写信。',
-          ],
+          paragraphs: ['打开个人资料，进入设置，选择注销账号。'],
         },
       ],
     },
