@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
 import { ROUTES } from '../../server/src/routes.js';
 import { assertStatus } from '../support/assertions.js';
+import { findTablesContaining } from '../support/databaseSearch.js';
 import {
   createLamp,
   createMember,
@@ -19,6 +20,7 @@ import {
 import { createPhoto } from '../support/photos.js';
 import { connectMember } from '../support/socketClient.js';
 import { startTestServer } from '../support/testServer.js';
+import { deleteQuestion, deleteReply } from '../support/threads.js';
 
 const GET_ROUTES = ROUTES.filter(route => route.method === 'get');
 
@@ -216,13 +218,13 @@ const SCENARIOS = [
   },
   {
     description: 'a deleted question',
-    removeContent: ({ question }) => asker.delete(`/questions/${question.id}`),
+    removeContent: ({ question }) => deleteQuestion(asker, question),
     getRemovedPosts: ({ question }) => [question],
     viewers: [reader, asker, guide, moderator],
   },
   {
     description: 'a deleted reply',
-    removeContent: ({ reply }) => guide.delete(`/replies/${reply.id}`),
+    removeContent: ({ reply }) => deleteReply(guide, reply),
     getRemovedPosts: ({ reply }) => [reply],
     viewers: [reader, asker, guide, moderator],
   },
@@ -272,3 +274,16 @@ for (const [index, scenario] of SCENARIOS.entries()) {
     });
   });
 }
+
+describe('deleted text', () => {
+  it('remains in no table, even if a report quoted it', async () => {
+    const { question, reply } = await createMarkedThread('erased');
+    await createReport(asker, 'reply', reply, reply.body);
+    await deleteReply(guide, reply);
+    await deleteQuestion(asker, question);
+    assert.deepEqual(
+      await findTablesContaining(server, [question.marker, reply.marker]),
+      [],
+    );
+  });
+});

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, describe, it } from 'node:test';
+import { deleteAccount } from '../../../test/support/accounts.js';
 import { assertError, assertStatus } from '../../../test/support/assertions.js';
 import {
   createLamp,
@@ -20,6 +21,7 @@ import {
 } from '../../../test/support/moderation.js';
 import { connectMember } from '../../../test/support/socketClient.js';
 import { startTestServer } from '../../../test/support/testServer.js';
+import { deleteQuestion, deleteReply } from '../../../test/support/threads.js';
 import { queueItemResponse } from './responses.js';
 
 const server = await startTestServer();
@@ -138,7 +140,7 @@ describe('Dismiss and Restore', () => {
 
   it('show the only reply of a deleted question again', async () => {
     await applyModeration(moderator, 'hide', 'reply', reply);
-    assertStatus(await asker.delete(questionPath), 204);
+    await deleteQuestion(asker, question);
     await applyModeration(moderator, 'restore', 'reply', reply);
     assert.deepEqual(await fetchReplyStatuses(reader), ['visible']);
   });
@@ -199,9 +201,9 @@ describe('the queue', () => {
     await createReport(reader, 'question', question);
     await createReport(reader, 'reply', reply);
     await createReport(reader, 'user', guide);
-    await guide.delete(`/replies/${reply.id}`);
-    await asker.delete(questionPath);
-    await guide.delete('/me', { nickname: guide.nickname });
+    await deleteReply(guide, reply);
+    await deleteQuestion(asker, question);
+    await deleteAccount(guide);
     const { items } = await fetchBody(moderator, '/moderation/queue?limit=1');
     assert.deepEqual(
       items.map(item => [item.targetType, item.targetId]),
@@ -211,13 +213,13 @@ describe('the queue', () => {
 
   it('drops a suspended member who deletes their account', async () => {
     await applyModeration(moderator, 'hide', 'user', guide);
-    assertStatus(await guide.delete('/me', { nickname: guide.nickname }), 204);
+    await deleteAccount(guide);
     assert.deepEqual(await fetchQueueStates('user', guide), []);
   });
 
   it("keeps a former member's report", async () => {
     await createReport(guide, 'question', question);
-    await guide.delete('/me', { nickname: guide.nickname });
+    await deleteAccount(guide);
     const { reports } = await findQueueItem(
       moderator,
       'open',

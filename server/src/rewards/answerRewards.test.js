@@ -13,6 +13,7 @@ import {
   createModerator,
 } from '../../../test/support/moderation.js';
 import { startTestServer } from '../../../test/support/testServer.js';
+import { deleteReply } from '../../../test/support/threads.js';
 
 const server = await startTestServer();
 after(server.stop);
@@ -77,7 +78,7 @@ describe('the daily reward', () => {
 
   it('is paid once if the answer is deleted and posted again', async () => {
     const reply = await createReply(guide, question);
-    assertStatus(await guide.delete(`/replies/${reply.id}`), 204);
+    await deleteReply(guide, reply);
     await createReply(guide, question);
     assert.equal(await fetchBalance(), 10);
   });
@@ -132,7 +133,7 @@ describe('the weekly streak', () => {
 
   it('does not count a day whose answer was deleted', async () => {
     const [reply] = await answerOnMarchDays([1, 2, 3, 4]);
-    assertStatus(await guide.delete(`/replies/${reply.id}`), 204);
+    await deleteReply(guide, reply);
     await answerOnMarchDays([5]);
     assert.deepEqual(await fetchAmounts('weekly_streak'), []);
   });

@@ -13,6 +13,7 @@ import {
 } from '../../../test/support/factories.js';
 import { grantLumens } from '../../../test/support/lumens.js';
 import { startTestServer } from '../../../test/support/testServer.js';
+import { deleteReply } from '../../../test/support/threads.js';
 
 const LIGHTHOUSE_PATH = '/titles/lighthouse-of-wisdom';
 
@@ -93,7 +94,7 @@ describe('growth titles', () => {
   it('keeps a title when the counts fall below its threshold', async () => {
     const replies = await createAnswers(5);
     await createLamps(asker, replies);
-    assertStatus(await member.delete(`/replies/${replies[0].id}`), 204);
+    await deleteReply(member, replies[0]);
     await createLamp(reader, replies[1]);
     assert.equal(
       (await fetchBody(member, '/me')).growthTitleId,

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, beforeEach, describe, it } from 'node:test';
 import { HOUR_MS } from '@lamplike/rules';
 import sql from 'sql-template-tag';
-import { assertStatus } from '../../../test/support/assertions.js';
+import { deleteAccount } from '../../../test/support/accounts.js';
 import {
   createLamp,
   createMember,
@@ -15,6 +15,7 @@ import {
   createModerator,
 } from '../../../test/support/moderation.js';
 import { startTestServer } from '../../../test/support/testServer.js';
+import { deleteQuestion, deleteReply } from '../../../test/support/threads.js';
 
 const WEDNESDAY_NOON = '2027-11-03T12:00Z';
 
@@ -52,10 +53,6 @@ async function fetchNicknames(viewer = moderator) {
     givers: litTheMost.map(member => member.nickname),
     guides: reliableGuides.map(member => member.nickname),
   };
-}
-
-async function deleteAccount(member) {
-  assertStatus(await member.delete('/me', { nickname: member.nickname }), 204);
 }
 
 describe('Weekly', () => {
@@ -163,7 +160,7 @@ describe('Weekly', () => {
   const removalsByDescription = {
     'a hidden reply': () =>
       applyModeration(moderator, 'hide', 'reply', replies[0]),
-    'a deleted reply': () => guide.delete(`/replies/${replies[0].id}`),
+    'a deleted reply': () => deleteReply(guide, replies[0]),
     'a reply under a hidden question': () =>
       applyModeration(moderator, 'hide', 'question', question),
   };
@@ -177,9 +174,19 @@ describe('Weekly', () => {
     });
   }
 
+  it('counts lamps again only once the reply and its question are restored', async () => {
+    await createLamp(ada, replies[0]);
+    await applyModeration(moderator, 'hide', 'reply', replies[0]);
+    await applyModeration(moderator, 'hide', 'question', question);
+    await applyModeration(moderator, 'restore', 'question', question);
+    assert.deepEqual((await fetchNicknames()).givers, []);
+    await applyModeration(moderator, 'restore', 'reply', replies[0]);
+    assert.deepEqual((await fetchNicknames()).givers, ['ada']);
+  });
+
   it('counts lamps under a deleted question', async () => {
     await createLampsInOrder([ada, ben, cleo], replies[0]);
-    assertStatus(await moderator.delete(`/questions/${question.id}`), 204);
+    await deleteQuestion(moderator, question);
     assert.deepEqual((await fetchNicknames()).guides, ['Guide']);
   });
 
