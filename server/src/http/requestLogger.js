@@ -17,7 +17,7 @@ export function createRequestLogger(logger) {
     customAttributeKeys: { reqId: 'requestId', res: 'http' },
     serializers: {
       // The route's pattern, because URLs and headers hold search text and tokens.
-      res: response => ({
+      http: response => ({
         method: response.req.method,
         route: response.req.route?.path,
         status: response.statusCode,
