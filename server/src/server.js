@@ -4,6 +4,7 @@ import { createDatabase } from './database/database.js';
 import { applyMigrations } from './database/migrate.js';
 import { startGuideWorker } from './guide/worker.js';
 import { closeHttpServer, createHttpServer } from './http/httpServer.js';
+import { startSweeper } from './operations/sweeper.js';
 import { createRateLimits } from './rateLimits.js';
 import { EventBus } from './realtime/EventBus.js';
 import { startSocketServer } from './realtime/socketServer.js';
@@ -50,6 +51,7 @@ export async function startServer({
   }
   const socketServer = startSocketServer(services, httpServer, eventBus);
   const guideWorker = startGuideWorker(services, guidePollIntervalMs);
+  const sweeper = startSweeper(services);
   const { port } = httpServer.address();
   logger.info({ host: settings.HOST, port }, 'Listening');
 
@@ -57,6 +59,7 @@ export async function startServer({
     await guideWorker.stop();
     socketServer.close();
     await closeHttpServer(httpServer);
+    await sweeper.stop();
     await eventBus.close();
     await database.close();
   }
