@@ -10,7 +10,7 @@ import {
   stringSchema,
 } from './fields.js';
 
-function normalizeLead(text) {
+export function normalizeLead(text) {
   return normalizeLine(stripLeadLabel(normalizeLine(text)));
 }
 
