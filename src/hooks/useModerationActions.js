@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { useMeQuery } from '@queries/me';
+import { useModerateTarget } from './useModerateTarget';
+import { useReportContent } from './useReportContent';
+
+/**
+ * Returns action menu entries for another member or their post: Report and, for
+ * a moderator, Hide or Restore.
+ */
+export function useModerationActions({ targetType, targetId, isHidden }) {
+  const { t } = useTranslation('moderation');
+  const { data: isModerator } = useMeQuery(me => me.isModerator);
+  const reportContent = useReportContent();
+  const { moderateTarget } = useModerateTarget({ targetType, targetId });
+  const action = isHidden ? 'restore' : 'hide';
+
+  const reportEntry = {
+    label: t('report.label'),
+    icon: 'flag-outline',
+    onPress: () => reportContent({ targetType, targetId }),
+  };
+  const moderatorEntry = {
+    label: t(`${action}.label`, { context: targetType }),
+    icon: 'shield-outline',
+    isDestructive: !isHidden,
+    onPress: () => moderateTarget(action),
+  };
+
+  if (!isModerator) {
+    return [reportEntry];
+  }
+  return isHidden ? [moderatorEntry] : [reportEntry, moderatorEntry];
+}
