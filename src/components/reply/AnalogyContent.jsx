@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@components/common';
+import { PhotoStrip } from '@components/photo/PhotoStrip';
 import { AnalogyPairs } from './AnalogyPairs';
 import { PostText } from './PostText';
 
@@ -21,6 +22,7 @@ export function AnalogyContent({ reply }) {
         </View>
       )}
       <PostText text={body} />
+      <PhotoStrip photoUrls={reply.photoUrls} />
       {pairs.length > 0 && (
         <AnalogyPairs pairs={pairs} className={isAi ? 'bg-card' : 'bg-page'} />
       )}

@@ -1,0 +1,30 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useServices } from '@services/ServicesProvider';
+import { updateThread } from './thread/threadCache';
+import { updateQuestion } from './thread/threadData';
+import { useToggleMutation } from './useToggleMutation';
+
+export function useFollow(question, onError) {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+
+  async function sendRequest({ following }) {
+    const path = `/questions/${question.id}/follow`;
+    await (following ? api.put(path) : api.delete(path));
+    updateThread(queryClient, question.id, thread =>
+      updateQuestion(thread, { following }),
+    );
+  }
+
+  const { mutate, pendingVariables } = useToggleMutation({
+    mutationKey: ['follow', question.id],
+    sendRequest,
+    onError,
+  });
+  const { following } = pendingVariables ?? question;
+
+  return {
+    isFollowing: following,
+    toggleFollow: () => mutate({ following: !following }),
+  };
+}

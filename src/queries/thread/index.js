@@ -1,0 +1,2 @@
+export { getThreadKey, setThreadQuestion } from './threadCache';
+export { useThread } from './useThread';

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { IconButton, useActionMenu, useConfirm } from '@components/common';
+import { useErrorToast } from '@hooks/useErrorToast';
+import { useReportContent } from '@hooks/useReportContent';
+import { selectMemberId } from '@store/authSlice';
+
+/** Edit and Delete on the viewer's own `post`, and Report on any other. */
+export function PostMenuButton({
+  targetType,
+  post,
+  onEdit,
+  onDelete,
+  ...buttonProps
+}) {
+  const { t } = useTranslation('thread');
+  const viewerId = useSelector(selectMemberId);
+  const showActionMenu = useActionMenu();
+  const requestConfirmation = useConfirm();
+  const showErrorToast = useErrorToast();
+  const reportContent = useReportContent();
+
+  async function deletePost() {
+    try {
+      await onDelete();
+    } catch (error) {
+      showErrorToast(error, deletePost);
+    }
+  }
+
+  async function confirmDeletion() {
+    const isConfirmed = await requestConfirmation({
+      title: t(`menu.${targetType}.deleteTitle`),
+      message: t(`menu.${targetType}.deleteMessage`),
+      confirmLabel: t('menu.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await deletePost();
+    }
+  }
+
+  function getActions() {
+    const editAction = {
+      label: t('menu.edit'),
+      icon: 'pencil-outline',
+      onPress: onEdit,
+    };
+    const deleteAction = {
+      label: t('menu.delete'),
+      icon: 'trash-can-outline',
+      isDestructive: true,
+      onPress: confirmDeletion,
+    };
+    const reportAction = {
+      label: t('menu.report'),
+      icon: 'flag-outline',
+      onPress: () => reportContent({ targetType, targetId: post.id }),
+    };
+    if (post.author?.id !== viewerId) {
+      return [reportAction];
+    }
+    return post.status === 'hidden'
+      ? [deleteAction]
+      : [editAction, deleteAction];
+  }
+
+  return (
+    <IconButton
+      icon="dots-horizontal"
+      label={t(`menu.${targetType}.label`)}
+      onPress={() =>
+        showActionMenu({
+          title: t(`menu.${targetType}.label`),
+          actions: getActions(),
+        })
+      }
+      {...buttonProps}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { canEditQuestion } from '@lamplike/rules';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useToast } from '@components/common';
+import { useDeleteQuestion } from '@queries/thread/useDeleteQuestion';
+import { useServices } from '@services/ServicesProvider';
+import { PostMenuButton } from './PostMenuButton';
+
+export function QuestionMenuButton({ question }) {
+  const { t } = useTranslation('thread');
+  const navigation = useNavigation();
+  const { api } = useServices();
+  const showToast = useToast();
+  const deletion = useDeleteQuestion(question.id);
+
+  function openEditor() {
+    if (canEditQuestion(question, api.getServerNow())) {
+      navigation.navigate('EditQuestion', { questionId: question.id });
+    } else {
+      showToast({ message: t('errors:codes.edit_window_closed') });
+    }
+  }
+
+  async function deleteQuestion() {
+    await deletion.mutateAsync();
+    showToast({ tone: 'success', message: t('menu.question.deleted') });
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <PostMenuButton
+      targetType="question"
+      post={question}
+      className="-mr-1.5"
+      onEdit={openEditor}
+      onDelete={deleteQuestion}
+    />
+  );
+}

@@ -1,0 +1,118 @@
+import {
+  COUNT_LIMITS,
+  normalizeBody,
+  normalizeLead,
+  TEXT_LIMITS,
+} from '@lamplike/rules';
+import { useState } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Pill, TextField } from '@components/common';
+import { PhotosField } from '@components/photo/PhotosField';
+import { PairsField } from './PairsField';
+
+const OPTIONAL_PARTS = ['analogyLead', 'analogyLimit', 'photos'];
+
+/** The composer's fields. An optional part shows once it is added or has content. */
+export function ReplyFields({ draft, mode }) {
+  const { t } = useTranslation('composer');
+  const { form } = draft;
+  const { control } = form;
+  const pairArray = useFieldArray({ control, name: 'pairs' });
+  const pairCount = pairArray.fields.length;
+
+  const [addedPart, setAddedPart] = useState(
+    mode === 'answer' ? 'analogyLead' : null,
+  );
+  const [shownParts, setShownParts] = useState(() =>
+    OPTIONAL_PARTS.filter(
+      part => part === addedPart || form.getValues(part).length > 0,
+    ),
+  );
+
+  function addPart(part) {
+    setShownParts([...shownParts, part]);
+    setAddedPart(part);
+  }
+
+  return (
+    <>
+      {shownParts.includes('analogyLead') && (
+        <TextField
+          control={control}
+          name="analogyLead"
+          label={t('analogyLead.label')}
+          note={t('optional')}
+          placeholder={t('analogyLead.placeholder')}
+          hint={t('analogyLead.hint')}
+          limits={TEXT_LIMITS.analogyLead}
+          normalizeText={normalizeLead}
+          variant="lead"
+          multiline
+          autoFocus={addedPart === 'analogyLead'}
+          autoCapitalize="none"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('body')}
+        />
+      )}
+      <TextField
+        control={control}
+        name="body"
+        label={t(`modes.${mode}.label`)}
+        hint={t(`modes.${mode}.hint`)}
+        limits={TEXT_LIMITS.replyBody}
+        normalizeText={normalizeBody}
+        variant="paragraph"
+        multiline
+        autoFocus={mode !== 'answer'}
+      />
+      {pairCount > 0 && <PairsField form={form} pairArray={pairArray} />}
+      {shownParts.includes('analogyLimit') && (
+        <TextField
+          control={control}
+          name="analogyLimit"
+          label={t('analogyLimit.label')}
+          note={t('optional')}
+          hint={t('analogyLimit.hint')}
+          limits={TEXT_LIMITS.analogyLimit}
+          normalizeText={normalizeBody}
+          multiline
+          autoFocus={addedPart === 'analogyLimit'}
+        />
+      )}
+      {shownParts.includes('photos') && (
+        <PhotosField draft={draft} maxCount={COUNT_LIMITS.replyPhotos} />
+      )}
+      <View className="-my-1 flex-row flex-wrap gap-x-2">
+        {pairCount < COUNT_LIMITS.pairs && (
+          <AddPartPill
+            label={t(pairCount === 0 ? 'thread:card.pairs' : 'pairs.another')}
+            onPress={() => pairArray.append({ idea: '', familiar: '' })}
+          />
+        )}
+        {OPTIONAL_PARTS.filter(part => !shownParts.includes(part)).map(part => (
+          <AddPartPill
+            key={part}
+            label={t(`${part}.label`)}
+            onPress={() => addPart(part)}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+function AddPartPill({ label, onPress }) {
+  const { t } = useTranslation('composer');
+  return (
+    <Pill
+      icon="plus"
+      iconColor="action"
+      label={label}
+      aria-label={t('addPart', { label })}
+      onPress={onPress}
+    />
+  );
+}

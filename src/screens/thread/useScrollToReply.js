@@ -1,0 +1,73 @@
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToast } from '@components/common';
+import { useErrorToast } from '@hooks/useErrorToast';
+import { useLoadThroughReply } from '@queries/thread/useThread';
+import { DIVIDER_ROW_INDEX } from './threadRows';
+
+const HIGHLIGHT_DURATION_MS = 3000;
+
+/**
+ * `scrollToReply(replyId)` loads the thread as far as that reply, scrolls to it
+ * and highlights it, or says that it is gone.
+ */
+export function useScrollToReply({
+  questionId,
+  listRef,
+  rows,
+  isListLoaded,
+  isFetching,
+}) {
+  const { t } = useTranslation('thread');
+  const showToast = useToast();
+  const showErrorToast = useErrorToast();
+  const loadThroughReply = useLoadThroughReply(questionId);
+  // An object, so that a second request for the same reply scrolls again.
+  const [target, setTarget] = useState(null);
+
+  const scrollToReply = useCallback(
+    async replyId => {
+      try {
+        await loadThroughReply(replyId);
+        setTarget({ replyId });
+      } catch (error) {
+        showErrorToast(error, () => scrollToReply(replyId));
+      }
+    },
+    [loadThroughReply, showErrorToast],
+  );
+
+  const targetIndex = rows.findIndex(
+    row => row.id === target?.replyId && row.reply.status !== 'deleted',
+  );
+  const isTargetGone = targetIndex === -1;
+
+  const revealTarget = useEffectEvent(() => {
+    if (isTargetGone) {
+      showToast({ message: t('gone.reply') });
+      setTarget(null);
+      return;
+    }
+    const list = listRef.current;
+    list.scrollToIndex({
+      index: targetIndex,
+      viewOffset: -list.getLayout(DIVIDER_ROW_INDEX).height,
+    });
+  });
+
+  useEffect(() => {
+    if (target && isListLoaded) {
+      revealTarget();
+    }
+  }, [target, isTargetGone, isListLoaded]);
+
+  // The target outlives a fetch, which may show that a cached reply is gone.
+  useEffect(() => {
+    if (target && !isFetching) {
+      const timer = setTimeout(() => setTarget(null), HIGHLIGHT_DURATION_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [target, isFetching]);
+
+  return { scrollToReply, highlightedReplyId: target?.replyId };
+}
