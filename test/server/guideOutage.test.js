@@ -1,37 +1,18 @@
 import assert from 'node:assert/strict';
-import { connect } from 'node:net';
-import { pipeline } from 'node:stream';
 import { after, describe, it } from 'node:test';
+import { startDatabaseProxy } from '../support/databaseProxy.js';
 import {
   assertAiStatus,
   assertOutcome,
   createUniqueQuestion,
   startGuideServer,
 } from '../support/guideServer.js';
-import { startTcpServer } from '../support/tcpServer.js';
 import { createTestDatabase } from '../support/testDatabase.js';
 
 const testDatabase = await createTestDatabase();
-const proxyUrl = new URL(testDatabase.url);
-const databaseAddress = {
-  host: proxyUrl.hostname,
-  port: proxyUrl.port || 5432,
-};
-const proxiedSockets = [];
-let isDatabaseReachable = true;
-
-const proxy = await startTcpServer(socket => {
-  if (isDatabaseReachable) {
-    proxiedSockets.push(socket);
-    pipeline(socket, connect(databaseAddress), socket, () => {});
-  } else {
-    socket.destroy();
-  }
-});
-proxyUrl.host = `127.0.0.1:${proxy.port}`;
-
+const proxy = await startDatabaseProxy(testDatabase.url);
 const server = await startGuideServer({
-  environment: { DATABASE_URL: proxyUrl.href },
+  environment: { DATABASE_URL: proxy.url },
 });
 after(async () => {
   await server.stop();
@@ -41,13 +22,12 @@ after(async () => {
 
 /** Runs `callback` with the database cut off, until several reconnections have failed. */
 async function runDuringOutage(callback) {
-  isDatabaseReachable = false;
-  proxiedSockets.forEach(socket => socket.destroy());
+  proxy.refuseConnections();
   callback();
   for (let failureCount = 0; failureCount < 10; failureCount += 1) {
     await proxy.waitForConnection();
   }
-  isDatabaseReachable = true;
+  proxy.acceptConnections();
 }
 
 describe('the AI guide, after a database outage,', () => {

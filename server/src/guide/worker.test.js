@@ -57,11 +57,11 @@ describe('the guide worker', () => {
       environment: { AI_CONCURRENCY: '1' },
       guidePollIntervalMs: DAY_MS,
     });
-    context.mock.timers.enable({ apis: ['setInterval'] });
-    startGuideWorker(server, DAY_MS);
-    context.mock.timers.tick(DAY_MS);
-    // Discards the poll timer, so exactly one poll runs.
-    context.mock.timers.reset();
+    // Replaces the poll timer, so that exactly one poll runs.
+    context.mock.method(global, 'setInterval', runPoll => runPoll(), {
+      times: 1,
+    });
+    startGuideWorker(server);
     for (const question of server.questions) {
       (await server.modelServer.waitForCall(question)).sendCard();
       assertOutcome(await server.waitForAttempt(question), 'posted');
