@@ -1,7 +1,8 @@
 /** Each method resolves to `{ status, headers, body }`, whatever the status. */
 export function createHttpClient(baseUrl, token) {
   async function sendRequest(method, path, body, headers) {
-    const isJson = body !== undefined && !(body instanceof FormData);
+    const isJson =
+      body !== undefined && !(body instanceof FormData || body instanceof Blob);
     const response = await fetch(baseUrl + path, {
       method,
       headers: {

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 
 /** Listens on a free loopback port and passes each socket to `handleSocket`. */
-export async function startTcpServer(handleSocket, port = 0) {
+export async function startTcpServer(handleSocket) {
   const sockets = new Set();
   const server = createServer({ noDelay: true }, socket => {
     sockets.add(socket);
@@ -11,7 +11,7 @@ export async function startTcpServer(handleSocket, port = 0) {
     socket.on('error', () => {});
     handleSocket(socket);
   });
-  await once(server.listen(port, '127.0.0.1'), 'listening');
+  await once(server.listen(0, '127.0.0.1'), 'listening');
 
   async function stop() {
     sockets.forEach(socket => socket.destroy());
