@@ -29,8 +29,11 @@ export function useModerateTarget({ targetType, targetId }) {
     }
   }
 
+  // A recycled list row keeps the mutation state of its previous target.
+  const isPending =
+    moderation.isPending && moderation.variables.targetId === targetId;
   return {
     moderateTarget,
-    pendingAction: moderation.isPending ? moderation.variables.action : null,
+    pendingAction: isPending ? moderation.variables.action : null,
   };
 }

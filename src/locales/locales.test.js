@@ -1,7 +1,9 @@
 import {
   ERROR_STATUS_BY_CODE,
   FIELD_ERROR_CODES,
+  LUMEN_REWARDS,
   SUBJECTS,
+  TITLES,
 } from '@lamplike/rules';
 import { en } from './en';
 import { i18n } from './i18n';
@@ -44,6 +46,8 @@ test.each([
   ['error code', 'errors:codes.', Object.keys(ERROR_STATUS_BY_CODE)],
   ['field error code', 'errors:fields.', FIELD_ERROR_CODES],
   ['subject', 'subjects:', SUBJECTS],
+  ['title', 'titles:names.', TITLES.map(title => title.id)],
+  ['reward', 'titles:reasons.', Object.keys(LUMEN_REWARDS)],
 ])('every %s has a translation', (_name, prefix, codes) => {
   expect(codes.filter(code => !i18n.exists(prefix + code))).toEqual([]);
 });

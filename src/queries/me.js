@@ -23,23 +23,39 @@ export function useMe() {
   return useMeQuery().data;
 }
 
-export function useUpdateMe() {
-  const { api } = useServices();
+/** Runs a `mutationFn` that resolves to the updated member, and caches the result. */
+export function useMeMutation(mutationFn) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: changes => api.patch('/me', changes),
+    mutationFn,
     // Mutations that share a scope run in order, so the last change wins.
     scope: { id: 'me' },
     async onSuccess(me) {
       await queryClient.cancelQueries({ queryKey: ME_QUERY_KEY, exact: true });
       queryClient.setQueryData(ME_QUERY_KEY, me);
     },
+    onError() {
+      // An unconfirmed request may have been applied.
+      queryClient.invalidateQueries({ queryKey: ME_QUERY_KEY });
+    },
   });
+}
+
+export function useUpdateMe() {
+  const { api } = useServices();
+  return useMeMutation(changes => api.patch('/me', changes));
 }
 
 export function useChangePassword() {
   const { api } = useServices();
   return useMutation({
     mutationFn: passwords => api.put('/me/password', passwords),
+  });
+}
+
+export function useDeleteAccount() {
+  const { api } = useServices();
+  return useMutation({
+    mutationFn: confirmation => api.delete('/me', confirmation),
   });
 }

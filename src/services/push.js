@@ -2,6 +2,7 @@
  * The route that a notification opens: `navigationRef.navigate(screen, params)`.
  *
  * @typedef {object} PushTarget
+ * @property {string} notificationId
  * @property {string} screen
  * @property {object} [params] Must be JSON-serializable.
  */

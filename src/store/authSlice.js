@@ -8,6 +8,7 @@ const SIGNED_OUT_STATE = {
   // 'forgotten' or 'cleared' while the new-password step is due.
   passwordResetReason: null,
   hasSessionExpired: false,
+  isAccountDeleted: false,
 };
 
 export const authSlice = createSlice({
@@ -30,6 +31,7 @@ export const authSlice = createSlice({
     },
     signedOut: () => SIGNED_OUT_STATE,
     sessionExpired: () => ({ ...SIGNED_OUT_STATE, hasSessionExpired: true }),
+    accountDeleted: () => ({ ...SIGNED_OUT_STATE, isAccountDeleted: true }),
   },
   selectors: {
     selectAuth: state => state,
@@ -44,6 +46,7 @@ export const {
   onboardingFinished,
   signedOut,
   sessionExpired,
+  accountDeleted,
 } = authSlice.actions;
 
 export const { selectAuth, selectMemberId } = authSlice.selectors;

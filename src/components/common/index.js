@@ -30,3 +30,4 @@ export { EmptyState } from './states/EmptyState';
 export { ErrorState } from './states/ErrorState';
 export { LoadingState } from './states/LoadingState';
 export { Notice } from './states/Notice';
+export { QueryPlaceholder } from './states/QueryPlaceholder';

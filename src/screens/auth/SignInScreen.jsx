@@ -20,7 +20,7 @@ import { LegalLinks } from './LegalLinks';
 
 export function SignInScreen({ navigation }) {
   const { t } = useTranslation('auth');
-  const { hasSessionExpired } = useSelector(selectAuth);
+  const { hasSessionExpired, isAccountDeleted } = useSelector(selectAuth);
   const signIn = useSignIn();
   const form = useForm({
     resolver: zodResolver(signInSchema),
@@ -41,6 +41,9 @@ export function SignInScreen({ navigation }) {
         <BrandHeader />
         {hasSessionExpired && (
           <Notice message={t('errors:codes.unauthenticated')} />
+        )}
+        {isAccountDeleted && (
+          <Notice message={t('settings:deletion.success')} />
         )}
         <CredentialFields
           form={form}

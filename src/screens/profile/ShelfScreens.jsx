@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, PaginatedList, StackScreen } from '@components/common';
+import { useMe } from '@queries/me';
+import { useLitAnswers, useMemberAnswers } from '@queries/members';
+import { useMemberQuestions } from '@queries/questions';
+import { renderAnswer, renderQuestion } from './postRenderers';
+
+export function MyQuestionsScreen() {
+  const questions = useMemberQuestions(useMe().id);
+  return (
+    <Shelf
+      name="myQuestions"
+      list={questions}
+      renderItem={renderQuestion}
+      emptyIcon="help-circle-outline"
+      emptyActionTab="Ask"
+    />
+  );
+}
+
+export function MyAnswersScreen() {
+  const answers = useMemberAnswers(useMe().id);
+  return (
+    <Shelf
+      name="myAnswers"
+      list={answers}
+      renderItem={renderAnswer}
+      emptyIcon="comment-outline"
+      emptyActionTab="Feed"
+    />
+  );
+}
+
+export function LitAnswersScreen() {
+  const answers = useLitAnswers();
+  return (
+    <Shelf
+      name="litAnswers"
+      list={answers}
+      renderItem={renderAnswer}
+      emptyIcon="lamp"
+      emptyActionTab="Feed"
+    />
+  );
+}
+
+function Shelf({ name, list, renderItem, emptyIcon, emptyActionTab }) {
+  const { t } = useTranslation('profile', { keyPrefix: name });
+  const navigation = useNavigation();
+  const emptyAction = {
+    label: t('emptyAction'),
+    onPress: () => navigation.popTo('Tabs', { screen: emptyActionTab }),
+  };
+
+  return (
+    <StackScreen title={t('title')}>
+      <PaginatedList
+        list={list}
+        renderItem={renderItem}
+        emptyState={
+          <EmptyState
+            icon={emptyIcon}
+            title={t('emptyTitle')}
+            message={t('emptyMessage')}
+            action={emptyAction}
+          />
+        }
+      />
+    </StackScreen>
+  );
+}
