@@ -23,6 +23,7 @@ export function useDraftForm({ draftName, schema, ...options }) {
   const draftKey = getDraftKey(useSelector(selectMemberId), draftName);
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const photos = useDraftPhotos(form);
+  // Stored with every change, so a retry after a restart sends the same key.
   const idempotencyKeyRef = useRef(null);
   // One of 'loading', 'empty', 'saved' and 'failed'.
   const [status, setStatus] = useState('loading');
@@ -67,21 +68,20 @@ export function useDraftForm({ draftName, schema, ...options }) {
     });
   }, [form, isLoading]);
 
-  /** Resolves once the key is stored, so a retry after a restart reuses it. */
-  async function getIdempotencyKey() {
-    await storeValues();
-    return idempotencyKeyRef.current;
+  /** The stored values can be newer than this form's, if its screen was reopened. */
+  async function loadLatestValues() {
+    return (await loadDraft(draftKey))?.values ?? form.getValues();
   }
 
-  function renewIdempotencyKey() {
+  async function renewIdempotencyKey() {
     idempotencyKeyRef.current = nanoid();
+    await storeValues();
   }
 
   async function clearDraft() {
     form.getValues('photos').forEach(photos.removePhoto);
-    renewIdempotencyKey();
     form.reset(defaultValues);
-    await storeValues();
+    await renewIdempotencyKey();
   }
 
   return {
@@ -89,7 +89,8 @@ export function useDraftForm({ draftName, schema, ...options }) {
     photos,
     status,
     isLoading,
-    getIdempotencyKey,
+    getIdempotencyKey: () => idempotencyKeyRef.current,
+    loadLatestValues,
     renewIdempotencyKey,
     clearDraft,
   };

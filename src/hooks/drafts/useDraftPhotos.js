@@ -56,18 +56,27 @@ export function useDraftPhotos(form) {
 
   /** Uploads each photo that has no URL. Resolves to the URLs of all photos. */
   async function uploadPhotos() {
-    const errors = await Promise.all(
-      getPhotos()
-        .filter(photo => !photo.url)
-        .map(photo => startUpload(photo.fileName)),
-    );
-    const firstError = errors.find(Boolean);
-    if (firstError) {
-      throw new PhotoUploadError(firstError);
+    const fileNames = getPendingFileNames();
+    if (fileNames.length === 0) {
+      return getPhotos().map(photo => photo.url);
     }
-    const photoUrls = getPhotos().map(photo => photo.url);
+    await Promise.all(fileNames.map(finishUpload));
     // A photo can be added while the others upload.
-    return photoUrls.includes(null) ? uploadPhotos() : photoUrls;
+    return uploadPhotos();
+  }
+
+  async function finishUpload(fileName) {
+    const error = await startUpload(fileName);
+    // Removing a photo aborts its upload, which is not a failure.
+    if (error && getPendingFileNames().includes(fileName)) {
+      throw new PhotoUploadError(error);
+    }
+  }
+
+  function getPendingFileNames() {
+    return getPhotos()
+      .filter(photo => !photo.url)
+      .map(photo => photo.fileName);
   }
 
   /** Marks every local copy as not uploaded. */

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useUploadPhoto } from '@queries/photos';
 
 /**
@@ -10,6 +10,12 @@ export function usePhotoUploads(onUploaded) {
   const uploadPhoto = useUploadPhoto();
   const activeUploads = useRef(new Map()).current;
   const [uploadsByFileName, setUploadsByFileName] = useState({});
+
+  // A post that waits for an upload must not continue under the next account.
+  useEffect(
+    () => () => activeUploads.forEach(({ controller }) => controller.abort()),
+    [activeUploads],
+  );
 
   function setUpload(fileName, upload) {
     setUploadsByFileName(uploads => ({ ...uploads, [fileName]: upload }));
@@ -27,13 +33,13 @@ export function usePhotoUploads(onUploaded) {
       return null;
     } catch (error) {
       setUpload(fileName, { error });
-      return signal.aborted ? null : error;
+      return error;
     } finally {
       activeUploads.delete(fileName);
     }
   }
 
-  /** Resolves to the upload's error, or to null if it succeeds or is cancelled. */
+  /** Resolves to the upload's error, or to null if it succeeds. */
   function startUpload(fileName) {
     if (!activeUploads.has(fileName)) {
       const controller = new AbortController();

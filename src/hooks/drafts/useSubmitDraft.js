@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { setFieldErrors } from '@utils/formErrors';
-import { getPhotoId } from './useDraftPhotos';
 import { useSubmitFeedback } from './useSubmitFeedback';
 
 /**
@@ -25,7 +24,7 @@ export function useSubmitDraft(
     const content = { ...values, photoUrls: await photos.uploadPhotos() };
     return targetPostId
       ? updatePost(targetPostId, content)
-      : createPost(content, await draft.getIdempotencyKey());
+      : createPost(content, draft.getIdempotencyKey());
   }
 
   async function sendWithPhotoRetry(values, targetPostId) {
@@ -44,9 +43,12 @@ export function useSubmitDraft(
   async function submitValues(values, targetPostId) {
     Keyboard.dismiss();
     setIsSubmitting(true);
-    const submittedInput = serializeInput(form.getValues());
+    const submittedText = serializeText(form.getValues());
     const post = await sendWithPhotoRetry(values, targetPostId);
-    const hasLaterChanges = serializeInput(form.getValues()) !== submittedInput;
+    const latestValues = await draft.loadLatestValues();
+    const hasLaterChanges =
+      serializeText(latestValues) !== submittedText ||
+      form.getValues('photos').some(({ url }) => !post.photoUrls.includes(url));
     if (!hasLaterChanges) {
       await draft.clearDraft();
     }
@@ -57,12 +59,16 @@ export function useSubmitDraft(
     }
   }
 
-  function submitAsNewPost() {
-    draft.renewIdempotencyKey();
-    return submitForm();
+  async function submitAsNewPost() {
+    await draft.renewIdempotencyKey();
+    await submitForm();
   }
 
   function handleError(error, targetPostId) {
+    if (error.code === 'not_found') {
+      // The key may belong to a post that was deleted after an unconfirmed attempt.
+      draft.renewIdempotencyKey();
+    }
     if (error.code === 'already_posted') {
       feedback.showAlreadyPosted({
         onUpdate: () => submitForm(error.id),
@@ -91,7 +97,6 @@ export function useSubmitDraft(
   return { submitDraft: () => submitForm(postId), isSubmitting };
 }
 
-/** Serializes what the member entered, which excludes the photos' upload URLs. */
-function serializeInput(values) {
-  return JSON.stringify({ ...values, photos: values.photos.map(getPhotoId) });
+function serializeText(values) {
+  return JSON.stringify({ ...values, photos: undefined });
 }

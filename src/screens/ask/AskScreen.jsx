@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button, FormScrollView, TabScreen } from '@components/common';
 import { DraftStatus } from '@components/draft/DraftStatus';
+import { SuspensionNotice } from '@components/member/SuspensionNotice';
 import { useDraftForm } from '@hooks/drafts/useDraftForm';
 import { useSubmitDraft } from '@hooks/drafts/useSubmitDraft';
 import { useQuestionMutations } from '@queries/questionMutations';
@@ -50,6 +51,7 @@ export function AskScreen({ navigation }) {
     >
       {!draft.isLoading && (
         <FormScrollView>
+          <SuspensionNotice />
           <QuestionFields
             draft={draft}
             titleFooter={<SimilarQuestions control={draft.form.control} />}

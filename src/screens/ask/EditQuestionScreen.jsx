@@ -40,6 +40,7 @@ export function EditQuestionScreen({ route, navigation }) {
         <Button
           label={t('edit.save')}
           isCompact
+          isDisabled={draft.status === 'empty'}
           isLoading={isSubmitting}
           onPress={submitDraft}
         />

@@ -20,7 +20,7 @@ export function RecentTopics({ selectedTopics, onSelect }) {
     return null;
   }
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2">
+    <View className="max-w-full flex-row flex-wrap items-center gap-x-2">
       <Text variant="caption" color="muted">
         {t('topics.recent')}
       </Text>

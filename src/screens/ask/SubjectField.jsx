@@ -50,7 +50,11 @@ export function SubjectField({ control }) {
         {getShortcuts(interests, field.value).map(subject =>
           renderPill(subject),
         )}
-        <Pill label={t('subject.more')} onPress={openSheet} />
+        <Pill
+          label={`+${SUBJECTS.length - SHORTCUT_COUNT}`}
+          aria-label={t('subject.more')}
+          onPress={openSheet}
+        />
       </View>
       <FieldError error={fieldState.error} />
       <BottomSheet

@@ -52,6 +52,12 @@ export function TopicsField({ form }) {
             onPress={() => setIsAdding(true)}
           />
         )}
+        {canAdd && (
+          <RecentTopics
+            selectedTopics={topics}
+            onSelect={topic => setTopics([...topics, topic])}
+          />
+        )}
       </View>
       {isInputVisible && (
         <TextField
@@ -74,12 +80,6 @@ export function TopicsField({ form }) {
               onPress={addTypedTopics}
             />
           }
-        />
-      )}
-      {canAdd && (
-        <RecentTopics
-          selectedTopics={topics}
-          onSelect={topic => setTopics([...topics, topic])}
         />
       )}
     </View>

@@ -5,6 +5,7 @@ import { IconButton, TabScreen, TextBox } from '@components/common';
 import { useSearchQuery } from '@hooks/useSearchQuery';
 import { FeedFilters } from './FeedFilters';
 import { FeedList } from './FeedList';
+import { NotificationsButton } from './NotificationsButton';
 
 const DEFAULT_FILTERS = { filter: 'all', subject: null };
 
@@ -35,6 +36,7 @@ function Feed() {
             label={t(isSearchOpen ? 'search.close' : 'search.open')}
             onPress={toggleSearch}
           />
+          <NotificationsButton />
         </>
       }
     >

@@ -1,0 +1,73 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+import { listDraftKeys } from '@store/draftStorage';
+import { ASKER, GUIDE } from '../thread/builders';
+import {
+  POST_REQUEST,
+  pressLabel,
+  QUESTION,
+  renderFilledAsk,
+  restartAsk,
+  TITLE_LABEL,
+  typeText,
+} from './renderAsk';
+
+test('a half-typed topic survives a restart', async () => {
+  await renderFilledAsk();
+  await pressLabel('Add');
+  await typeText('Things I know well', 'bak');
+
+  await restartAsk();
+
+  expect(screen.getByLabelText('Things I know well')).toHaveDisplayValue('bak');
+});
+
+test('another account does not see the draft', async () => {
+  await renderFilledAsk();
+
+  await restartAsk(GUIDE);
+
+  expect(screen.getByLabelText(TITLE_LABEL)).toHaveDisplayValue('');
+});
+
+test('a confirmed post removes the draft and its photo copy', async () => {
+  const app = await renderFilledAsk();
+  await pressLabel('Gallery');
+  await pressLabel('Post');
+
+  await app.sendResponse(
+    POST_REQUEST,
+    { ...QUESTION, photoUrls: ['/photos/a.jpg'] },
+    201,
+  );
+
+  expect(await listDraftKeys(ASKER.id)).toEqual([]);
+  expect(app.photos.deleteFile).toHaveBeenCalledWith('a.jpg');
+});
+
+test('a confirmed discard removes the draft', async () => {
+  await renderFilledAsk();
+
+  await pressLabel('Discard draft');
+  await pressLabel('Discard');
+
+  expect(await listDraftKeys(ASKER.id)).toEqual([]);
+});
+
+test('a cancelled discard keeps the draft', async () => {
+  await renderFilledAsk();
+
+  await pressLabel('Discard draft');
+  await pressLabel('Keep writing');
+
+  expect(await listDraftKeys(ASKER.id)).toHaveLength(1);
+});
+
+test('a failed write is shown', async () => {
+  await renderFilledAsk();
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk is full'));
+
+  await typeText(TITLE_LABEL, 'What is entropy?');
+
+  expect(screen.getByText(/Couldn’t save the draft/)).toBeOnTheScreen();
+});
