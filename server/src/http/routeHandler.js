@@ -14,7 +14,8 @@ const readJsonBody = promisify(express.json({ limit: '100kb' }));
  * - `params`, `headers`, `query`, `body`: schemas that validate the request
  * - `status` (default 200) and `response`, the schema of the JSON result
  * - `handle(services, { viewer, params, headers, query, body })`: returns the result
- * - `readBody(request, response)`, `sendResult(response, result)`: replace JSON
+ * - `readBody(request, response)`: reads a multipart body instead of JSON
+ * - `sendResult(response, result)`: sends `responseType` instead of JSON
  */
 export function createRouteHandler(route, services) {
   const {
