@@ -7,6 +7,8 @@ export function getConnectionOptions(settings) {
   return {
     connectionString: settings.DATABASE_URL,
     application_name: 'lamplike',
+    // JIT compilation takes far longer than these statements run.
+    options: '-c jit=off',
     connectionTimeoutMillis: timeoutMs,
     query_timeout: timeoutMs,
     // query_timeout only abandons a statement; this also stops it in PostgreSQL.
