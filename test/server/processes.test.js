@@ -24,7 +24,7 @@ import {
   startServerProcess,
 } from '../support/serverProcess.js';
 import { connectMember } from '../support/socketClient.js';
-import { createTestDatabase } from '../support/testDatabase.js';
+import { createTestDatabase, queryDatabase } from '../support/testDatabase.js';
 import { createThread } from '../support/threads.js';
 
 const database = await createTestDatabase();
@@ -211,6 +211,22 @@ describe('SIGTERM during a request', () => {
 
   it('exits with status 0', () => {
     assert.deepEqual(exitResult, { exitCode: 0, signal: null, stderr: '' });
+  });
+});
+
+describe('a process that starts', () => {
+  it('sweeps expired rows', async () => {
+    await queryDatabase(
+      database.url,
+      `INSERT INTO sign_in_codes (email, code_hash, expires_at)
+       VALUES ('expired@example.org', '', '2000-01-01')`,
+    );
+    const server = await startServerProcess(environment);
+    await server.sendSignal('SIGTERM');
+    assert.deepEqual(
+      await queryDatabase(database.url, 'SELECT email FROM sign_in_codes'),
+      [],
+    );
   });
 });
 

@@ -1,7 +1,6 @@
 // Creates valid data through the HTTP API. Each function asserts that it succeeded.
 import { randomBytes } from 'node:crypto';
 import { assertStatus } from './assertions.js';
-import { createHttpClient } from './httpClient.js';
 
 export const TEST_PASSWORD = 'correct horse battery';
 
@@ -25,12 +24,12 @@ export function createUniqueEmail() {
 
 /** Signs up without onboarding. Returns an HTTP client with the account's `email`. */
 export async function createAccount(server, email = createUniqueEmail()) {
-  const response = await createHttpClient(server.url).post('/auth/signup', {
+  const response = await server.guest.post('/auth/signup', {
     email,
     password: TEST_PASSWORD,
   });
   const { token } = assertStatus(response, 201);
-  return { ...createHttpClient(server.url, token), email };
+  return { ...server.guest.createSessionClient(token), email };
 }
 
 /** Signs up and onboards. Returns an HTTP client with `id`, `nickname` and `email`. */

@@ -23,6 +23,8 @@ export function createHttpClient(baseUrl, token) {
     baseUrl,
     token,
     sendRequest,
+    createSessionClient: sessionToken =>
+      createHttpClient(baseUrl, sessionToken),
     get: path => sendRequest('GET', path),
     post: (path, body, headers) => sendRequest('POST', path, body, headers),
     put: (path, body) => sendRequest('PUT', path, body),

@@ -12,7 +12,7 @@ import {
 /** Locks and returns a question, or throws a 404 if `viewer` may not read it. */
 export async function lockQuestion(transaction, viewer, questionId) {
   const row = await transaction.queryRow(sql`
-    SELECT q.author_id, q.visibility, q.human_reply_count, q.has_received_human_reply, q.created_at
+    SELECT q.author_id, q.visibility, q.has_received_human_reply, q.created_at
     FROM questions q
     WHERE q.id = ${questionId} AND ${buildQuestionAccessCondition(viewer)}
     FOR NO KEY UPDATE`);
@@ -23,7 +23,6 @@ export async function lockQuestion(transaction, viewer, questionId) {
     id: questionId,
     authorId: row.author_id,
     visibility: row.visibility,
-    humanReplyCount: row.human_reply_count,
     hasReceivedHumanReply: row.has_received_human_reply,
     createdAt: row.created_at,
   };

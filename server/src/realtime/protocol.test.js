@@ -140,6 +140,22 @@ describe('socket messages', () => {
     });
   });
 
+  it("sends a thread's events in the order of their publication", async () => {
+    const { id: replyId, questionId } = await createReply(asker, question);
+    await client.waitForMessage('reply.created');
+    await server.database.runTransaction(transaction => {
+      transaction.publishAfterCommit({
+        type: 'reply.created',
+        questionId,
+        replyId,
+      });
+      transaction.publishAfterCommit({ type: 'thread.changed', questionId });
+    });
+    await client.waitForMessage('reply.created');
+    const lastMessage = await client.waitForMessage('thread.changed');
+    assert.equal(client.messages.at(-1), lastMessage);
+  });
+
   it('sends nothing of a thread after unsubscribe', async () => {
     const otherQuestion = await createQuestion(asker);
     client.sendMessage({ type: 'unsubscribe', questionId: question.id });
