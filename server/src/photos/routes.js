@@ -37,6 +37,7 @@ export const photoRoutes = [
     access: ACCESS.member,
     params: z.object({ id: z.uuid() }),
     query: z.object({ size: z.enum(['full', 'thumb']).default('full') }),
+    responseType: 'image/jpeg',
     sendResult: sendJpeg,
     handle: (services, { viewer, params, query }) =>
       getPhoto(services, viewer, params.id, query.size),
