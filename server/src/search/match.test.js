@@ -15,6 +15,7 @@ import {
   createModerator,
 } from '../../../test/support/moderation.js';
 import { startTestServer } from '../../../test/support/testServer.js';
+import { getIds } from '../../../test/support/threads.js';
 
 const server = await startTestServer();
 after(server.stop);
@@ -27,8 +28,15 @@ function fetchPage(parameters) {
   return fetchBody(member, `/questions?${new URLSearchParams(parameters)}`);
 }
 
-function getIds(questions) {
-  return questions.map(question => question.id);
+async function fetchAllIds(parameters) {
+  const ids = [];
+  let cursor = '';
+  while (cursor !== null) {
+    const page = await fetchPage({ ...parameters, cursor });
+    ids.push(...getIds(page.items));
+    cursor = page.nextCursor;
+  }
+  return ids;
 }
 
 async function assertResults(parameters, expectedQuestions) {
@@ -194,23 +202,24 @@ test('combines with filter=unanswered', async () => {
   await assertResults({ q: 'voltage', filter: 'unanswered' }, [openQuestion]);
 });
 
+test('pages through a term that most threads contain', async () => {
+  const expectedIds = [];
+  for (let index = 0; index < 35; index++) {
+    expectedIds.unshift((await createQuestion(member)).id);
+  }
+  await createQuestion(member, { title: 'What is a matrix?' });
+
+  assert.deepEqual(await fetchAllIds({ q: 'voltage', limit: 7 }), expectedIds);
+});
+
 test('pages newest first across index segments', async () => {
-  // The term is common on the first pages and rare on the last, so both plans run.
-  const expectedQuestions = [];
-  for (let index = 0; index < 40; index++) {
-    expectedQuestions.unshift(await createQuestion(member));
+  const expectedIds = [];
+  for (let index = 0; index < 25; index++) {
+    expectedIds.unshift((await createQuestion(member)).id);
     await server.database.query(
       sql`SELECT setval('questions_id_seq', nextval('questions_id_seq') + 200)`,
     );
   }
 
-  const questions = [];
-  let cursor = '';
-  while (cursor !== null) {
-    const page = await fetchPage({ q: 'voltage', limit: 7, cursor });
-    questions.push(...page.items);
-    cursor = page.nextCursor;
-  }
-
-  assert.deepEqual(getIds(questions), getIds(expectedQuestions));
+  assert.deepEqual(await fetchAllIds({ q: 'voltage', limit: 7 }), expectedIds);
 });

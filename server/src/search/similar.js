@@ -6,7 +6,7 @@ import {
 } from '../questions/present.js';
 import { extractKeywords } from './keywords.js';
 
-const QUESTIONS_PER_KEYWORD = raw('500');
+const QUESTIONS_PER_KEYWORD = raw('200');
 const CANDIDATE_COUNT = raw('50');
 const RESULT_COUNT = raw('5');
 

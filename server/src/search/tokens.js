@@ -1,4 +1,6 @@
 // Tokenizing here instead of in SQL makes search independent of the database's locale.
+import { countCodePoints } from '@lamplike/rules';
+
 const CJK_LETTER = String.raw`[\p{L}&&[\p{scx=Hangul}\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}]]`;
 const CJK_PATTERN = new RegExp(CJK_LETTER, 'v');
 const WORD_PATTERN = new RegExp(
@@ -34,6 +36,10 @@ function foldCase(text) {
 
 export function isCjk(word) {
   return CJK_PATTERN.test(word);
+}
+
+export function isBigram(token) {
+  return isCjk(token) && countCodePoints(token) === 2;
 }
 
 /** Returns words without case and accents. A run of CJK letters is one word. */
