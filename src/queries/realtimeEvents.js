@@ -41,7 +41,12 @@ export function useRealtimeCacheUpdates() {
 
   useEffect(() => {
     const timer = setInterval(() => {
-      if (!realtime.isConnected() && focusManager.isFocused()) {
+      if (!focusManager.isFocused()) {
+        return;
+      }
+      if (realtime.isConnected()) {
+        retryFailedThreads(queryClient);
+      } else {
         queryClient.invalidateQueries({ queryKey: THREADS_QUERY_KEY });
         refreshInbox(queryClient);
       }
@@ -69,6 +74,14 @@ function handleThreadChanged(queryClient, { questionId }) {
   if (questionId) {
     refreshThread(queryClient, questionId);
   }
+}
+
+/** A failed refetch is a gap that no later event closes. */
+function retryFailedThreads(queryClient) {
+  queryClient.invalidateQueries({
+    queryKey: THREADS_QUERY_KEY,
+    predicate: ({ state }) => state.fetchFailureReason?.isRefusal === false,
+  });
 }
 
 /** Refetches notifications and what they report on: lamp counts and titles. */

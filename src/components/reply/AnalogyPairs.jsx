@@ -22,11 +22,11 @@ export function AnalogyPairs({ pairs, className }) {
               index > 0 && 'border-t border-line',
             )}
           >
-            <Text selectable variant="smallBold" className="flex-1">
+            <Text selectable variant="smallBold" className="flex-[3]">
               {idea}
             </Text>
             <Icon name="arrow-left-right" size={16} color="muted" />
-            <Text selectable variant="small" className="flex-1">
+            <Text selectable variant="small" className="flex-[4]">
               {familiar}
             </Text>
           </View>

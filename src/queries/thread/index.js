@@ -1,2 +1,2 @@
-export { getThreadKey, setThreadQuestion } from './threadCache';
+export { setThreadQuestion } from './threadCache';
 export { useThread } from './useThread';

@@ -1,12 +1,17 @@
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { Icon, Text } from '@components/common';
 
-export function LeadStrip({ leads, onLeadPress }) {
+export function LeadStrip({ leads, isPinned, onLeadPress }) {
   const { t } = useTranslation('thread');
 
   return (
-    <View role="navigation" aria-label={t('leads')} className="bg-page">
+    <View
+      role="navigation"
+      aria-label={t('leads')}
+      className={clsx(isPinned && 'border-b border-line bg-page')}
+    >
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}

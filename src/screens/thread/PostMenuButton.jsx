@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { IconButton, useActionMenu, useConfirm } from '@components/common';
 import { useErrorToast } from '@hooks/useErrorToast';
-import { useReportContent } from '@hooks/useReportContent';
+import { useModerationActions } from '@hooks/useModerationActions';
 import { selectMemberId } from '@store/authSlice';
 
-/** Edit and Delete on the viewer's own `post`, and Report on any other. */
+/** Edit and Delete on the viewer's own `post`, and moderation actions on any other. */
 export function PostMenuButton({
   targetType,
   post,
@@ -18,7 +18,12 @@ export function PostMenuButton({
   const showActionMenu = useActionMenu();
   const requestConfirmation = useConfirm();
   const showErrorToast = useErrorToast();
-  const reportContent = useReportContent();
+  const isHidden = post.status === 'hidden';
+  const moderationActions = useModerationActions({
+    targetType,
+    targetId: post.id,
+    isHidden,
+  });
 
   async function deletePost() {
     try {
@@ -52,17 +57,10 @@ export function PostMenuButton({
       isDestructive: true,
       onPress: confirmDeletion,
     };
-    const reportAction = {
-      label: t('menu.report'),
-      icon: 'flag-outline',
-      onPress: () => reportContent({ targetType, targetId: post.id }),
-    };
     if (post.author?.id !== viewerId) {
-      return [reportAction];
+      return moderationActions;
     }
-    return post.status === 'hidden'
-      ? [deleteAction]
-      : [editAction, deleteAction];
+    return isHidden ? [deleteAction] : [editAction, deleteAction];
   }
 
   return (

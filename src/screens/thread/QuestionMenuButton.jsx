@@ -2,6 +2,7 @@ import { canEditQuestion } from '@lamplike/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '@components/common';
+import { useSavedDraft } from '@hooks/drafts/useSavedDraft';
 import { useDeleteQuestion } from '@queries/thread/useDeleteQuestion';
 import { useServices } from '@services/ServicesProvider';
 import { PostMenuButton } from './PostMenuButton';
@@ -12,9 +13,11 @@ export function QuestionMenuButton({ question }) {
   const { api } = useServices();
   const showToast = useToast();
   const deletion = useDeleteQuestion(question.id);
+  const hasDraft = useSavedDraft(`question-edit/${question.id}`) !== null;
 
   function openEditor() {
-    if (canEditQuestion(question, api.getServerNow())) {
+    // An unsent edit stays reachable, so that its text can be copied.
+    if (hasDraft || canEditQuestion(question, api.getServerNow())) {
       navigation.navigate('EditQuestion', { questionId: question.id });
     } else {
       showToast({ message: t('errors:codes.edit_window_closed') });

@@ -74,11 +74,12 @@ export function ThreadList({ query, onQuestionVisibilityChange }) {
         data={rows}
         keyExtractor={row => row.id}
         getItemType={row => row.type}
-        renderItem={({ item }) => (
+        renderItem={({ item, target }) => (
           <ThreadRow
             row={item}
             question={question}
             isHighlighted={item.id === highlightedReplyId}
+            isPinned={target === 'StickyHeader'}
             scrollToReply={scrollToReply}
           />
         )}

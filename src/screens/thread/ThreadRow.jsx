@@ -5,11 +5,17 @@ import { QuestionHeader } from './QuestionHeader';
 import { isOpenForReplies } from './questionState';
 import { ThreadReply } from './ThreadReply';
 
-export function ThreadRow({ row, question, isHighlighted, scrollToReply }) {
+export function ThreadRow({
+  row,
+  question,
+  isHighlighted,
+  isPinned,
+  scrollToReply,
+}) {
   switch (row.type) {
     case 'question':
       return (
-        <View className="px-4">
+        <View className="px-4 pb-1">
           <QuestionHeader question={question} />
         </View>
       );
@@ -22,7 +28,13 @@ export function ThreadRow({ row, question, isHighlighted, scrollToReply }) {
     case 'heading':
       return <RepliesHeading />;
     case 'leads':
-      return <LeadStrip leads={row.leads} onLeadPress={scrollToReply} />;
+      return (
+        <LeadStrip
+          leads={row.leads}
+          isPinned={isPinned}
+          onLeadPress={scrollToReply}
+        />
+      );
     default:
       return (
         <View className="px-4 pb-2.5">

@@ -1,4 +1,10 @@
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '@components/common';
 import { useErrorToast } from '@hooks/useErrorToast';
@@ -6,6 +12,7 @@ import { useLoadThroughReply } from '@queries/thread/useThread';
 import { DIVIDER_ROW_INDEX } from './threadRows';
 
 const HIGHLIGHT_DURATION_MS = 3000;
+const TARGET_TOP_MARGIN = 10;
 
 /**
  * `scrollToReply(replyId)` loads the thread as far as that reply, scrolls to it
@@ -24,12 +31,16 @@ export function useScrollToReply({
   const loadThroughReply = useLoadThroughReply(questionId);
   // An object, so that a second request for the same reply scrolls again.
   const [target, setTarget] = useState(null);
+  const requestedReplyIdRef = useRef(null);
 
   const scrollToReply = useCallback(
     async replyId => {
+      requestedReplyIdRef.current = replyId;
       try {
         await loadThroughReply(replyId);
-        setTarget({ replyId });
+        if (requestedReplyIdRef.current === replyId) {
+          setTarget({ replyId });
+        }
       } catch (error) {
         showErrorToast(error, () => scrollToReply(replyId));
       }
@@ -49,9 +60,10 @@ export function useScrollToReply({
       return;
     }
     const list = listRef.current;
+    const pinnedRowHeight = list.getLayout(DIVIDER_ROW_INDEX).height;
     list.scrollToIndex({
       index: targetIndex,
-      viewOffset: -list.getLayout(DIVIDER_ROW_INDEX).height,
+      viewOffset: -(pinnedRowHeight + TARGET_TOP_MARGIN),
     });
   });
 

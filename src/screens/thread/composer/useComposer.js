@@ -37,11 +37,8 @@ export function useComposer({ mode, questionId, replyId }) {
       }),
     updatePost: (postId, content) =>
       editReply.mutateAsync({ replyId: postId, content }),
-    onSubmitted(reply) {
-      if (navigation.isFocused()) {
-        navigation.popTo('Thread', { questionId, replyId: reply.id });
-      }
-    },
+    onSubmitted: reply =>
+      navigation.popTo('Thread', { questionId, replyId: reply.id }),
   });
 
   return {
