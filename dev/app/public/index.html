@@ -43,6 +43,12 @@
       textarea {
         field-sizing: content;
       }
+
+      /* A phone keeps the layout of a covered screen, and so its lists' positions. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -47,9 +47,12 @@ function UploadProgress({ label, progress }) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      className="absolute inset-0 justify-end bg-card/60 p-2"
+      className="absolute inset-0 justify-end gap-1 bg-card/80 p-2"
     >
-      <View className="h-1.5 overflow-hidden rounded-full bg-line-strong">
+      <Text variant="captionBold" maxFontSizeMultiplier={1.4}>
+        {percent}%
+      </Text>
+      <View className="h-1.5 overflow-hidden rounded-full bg-muted/40">
         <View className="h-full bg-action" style={{ width: `${percent}%` }} />
       </View>
     </View>

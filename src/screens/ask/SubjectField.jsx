@@ -56,7 +56,7 @@ export function SubjectField({ control }) {
           onPress={openSheet}
         />
       </View>
-      <FieldError error={fieldState.error} />
+      <FieldError error={fieldState.error && { message: 'choice_required' }} />
       <BottomSheet
         isVisible={isSheetVisible}
         title={t('subject.choose')}

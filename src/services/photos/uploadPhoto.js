@@ -2,6 +2,8 @@ import { REQUEST_TIMEOUT_MS } from '../api/createApi';
 import { createPhotoRequest } from './createPhotoRequest';
 
 const UPLOAD_PATH = '/photos';
+// Progress reaches 1 once the socket has buffered the file, not once it has sent it.
+const FLUSH_TIMEOUT_MS = 60_000;
 
 /**
  * Uploads a local copy and resolves to `{ url, width, height }`. The timeout
@@ -19,7 +21,8 @@ export async function uploadPhoto(
 
   function handleProgress(progress) {
     clearTimeout(idleTimer);
-    idleTimer = setTimeout(abortUpload, REQUEST_TIMEOUT_MS);
+    const timeoutMs = progress < 1 ? REQUEST_TIMEOUT_MS : FLUSH_TIMEOUT_MS;
+    idleTimer = setTimeout(abortUpload, timeoutMs);
     onProgress(progress);
   }
 

@@ -50,6 +50,15 @@ test('continues past the timeout while there is progress', async () => {
   expect(transfer.signal.aborted).toBe(false);
 });
 
+test('waits longer for the response once the whole file is buffered', async () => {
+  const { transfer } = await startUpload();
+
+  transfer.onProgress(1);
+  jest.advanceTimersByTime(2 * REQUEST_TIMEOUT_MS);
+
+  expect(transfer.signal.aborted).toBe(false);
+});
+
 test('a 401 response ends the session', async () => {
   const { result, transfer, onUnauthenticated } = await startUpload();
 
