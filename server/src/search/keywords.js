@@ -1,6 +1,7 @@
 import { removeDuplicates } from '@lamplike/rules';
 import { stemmer as stemEnglishWord } from 'stemmer';
 import {
+  CHINESE_EXCEPTIONS,
   CHINESE_STOP_WORDS,
   ENGLISH_STOP_WORDS,
   KOREAN_STOP_WORDS,
@@ -26,10 +27,12 @@ const KOREAN_VERB = /(?:나요|까요|가요|[어아네세해]요|니다|죠)$/;
 const KOREAN_AMBIGUOUS_NOUN = /^.[이가의와과]$/;
 
 // Longest first, because an alternation takes its first match.
+const CHINESE_STOP_ALTERNATION = CHINESE_STOP_WORDS.toSorted(
+  (left, right) => right.length - left.length,
+).join('|');
+// split() returns a captured exception as a fragment of its own.
 const CHINESE_STOP_PATTERN = new RegExp(
-  CHINESE_STOP_WORDS.toSorted((left, right) => right.length - left.length).join(
-    '|',
-  ),
+  `(${CHINESE_EXCEPTIONS.join('|')})|${CHINESE_STOP_ALTERNATION}`,
 );
 // Stop words when alone, but also parts of topics such as 有理数 and 中子.
 const CHINESE_STOP_CHARACTER = /^[有不中能对用做为个上下里到得地让叫说好]$/;
@@ -73,6 +76,6 @@ function stemKoreanWord(word) {
 function extractChineseKeywords(word) {
   return word
     .split(CHINESE_STOP_PATTERN)
-    .filter(fragment => !CHINESE_STOP_CHARACTER.test(fragment))
+    .filter(fragment => fragment && !CHINESE_STOP_CHARACTER.test(fragment))
     .flatMap(splitBigrams);
 }

@@ -36,3 +36,7 @@ export const CHINESE_STOP_WORDS = splitList(`
   能不能 可以 应该 需要 不能 不会 不懂 不太 不同 不是 明白 理解 解释 意思 区别 关系 之间 关于 问题
   原因 原理 作用 概念 例子 通俗 简单 因为 所以 但是 如果 还是 或者 以及 就是 总是 真的 时候 发生 产生
   的 了 吗 呢 啊 吧 是 和 与 在 我 你 它 这 那 也 都 就 很 又 把 被 请 啥 会 要`);
+
+/** Topics that contain a one-character stop word. */
+export const CHINESE_EXCEPTIONS = splitList(`
+  社会 机会 议会 教会 会计 饱和 中和 共和 求和 和弦 存在 目的 被动 首都`);
