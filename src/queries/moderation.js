@@ -7,8 +7,7 @@ import { useCursorList } from './useCursorList';
 
 const MODERATION_QUERY_KEY = ['moderation'];
 
-const MODERATED_QUERY_KEYS = [
-  MODERATION_QUERY_KEY,
+const POST_QUERY_KEYS = [
   THREADS_QUERY_KEY,
   MEMBER_QUESTIONS_QUERY_KEY,
   REPLY_LISTS_QUERY_KEY,
@@ -49,11 +48,12 @@ export function useApplyModeration() {
   return useMutation({
     mutationFn: ({ targetType, targetId, action }) =>
       api.post(`/moderation/${targetType}/${targetId}/${action}`),
-    onSuccess: () =>
-      Promise.all(
-        MODERATED_QUERY_KEYS.map(queryKey =>
-          queryClient.invalidateQueries({ queryKey }),
-        ),
-      ),
+    async onSuccess() {
+      for (const queryKey of POST_QUERY_KEYS) {
+        queryClient.invalidateQueries({ queryKey });
+      }
+      // Awaited so that the item's buttons stay disabled until it leaves the queue.
+      await queryClient.invalidateQueries({ queryKey: MODERATION_QUERY_KEY });
+    },
   });
 }

@@ -6,6 +6,7 @@ import {
 import { Image } from 'expo-image';
 import { removePersistedCache } from '@queries/client/persistence';
 import {
+  accountDeleted,
   authSlice,
   onboardingFinished,
   selectAuth,
@@ -43,7 +44,7 @@ function createSessionMiddleware() {
   });
   // Drafts have their own per-account keys, so they outlive the session.
   startListening({
-    matcher: isAnyOf(signedOut, sessionExpired),
+    matcher: isAnyOf(signedOut, sessionExpired, accountDeleted),
     effect: () =>
       Promise.all([
         removeSession(),

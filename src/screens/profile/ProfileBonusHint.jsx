@@ -13,8 +13,10 @@ export function ProfileBonusHint({ me }) {
     <RowGroup>
       <Row
         icon="gift-outline"
-        label={t('bonus.label', { amount: LUMEN_REWARDS.profile_complete })}
-        description={t(`bonus.${missingStep}`)}
+        label={t('bonus.label')}
+        description={t(`bonus.${missingStep}`, {
+          amount: LUMEN_REWARDS.profile_complete,
+        })}
         onPress={() =>
           navigation.navigate(
             missingStep === 'title' ? 'TitleShop' : 'EditProfile',

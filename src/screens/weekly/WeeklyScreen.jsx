@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,6 @@ import {
   Text,
 } from '@components/common';
 import { usePullToRefresh } from '@hooks/usePullToRefresh';
-import { useRefetchOnFocus } from '@hooks/useRefetchOnFocus';
 import { useMe } from '@queries/me';
 import { useWeekly } from '@queries/weekly';
 import { formatWeek } from './formatWeek';
@@ -20,13 +19,12 @@ import { buildWeeklyRows } from './weeklyRows';
 export function WeeklyScreen() {
   const { t } = useTranslation('weekly');
   const me = useMe();
-  const query = useWeekly();
+  const query = useWeekly({ isSubscribed: useIsFocused() });
   const weekly = query.data;
   const rows = useMemo(() => (weekly ? buildWeeklyRows(weekly) : []), [weekly]);
   const refreshProps = usePullToRefresh(() =>
     query.refetch({ throwOnError: true }),
   );
-  useRefetchOnFocus(query);
 
   return (
     <TabScreen
@@ -40,6 +38,7 @@ export function WeeklyScreen() {
       }
     >
       <FlashList
+        testID="weekly-list"
         data={rows}
         keyExtractor={row => row.key}
         renderItem={renderRow}
