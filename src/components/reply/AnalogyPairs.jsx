@@ -1,10 +1,16 @@
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon, Text } from '@components/common';
+
+// Below this, a column is too narrow for a word such as "photosynthesis".
+const TWO_COLUMN_MIN_WIDTH = 340;
 
 export function AnalogyPairs({ pairs, className }) {
   const { t } = useTranslation('thread');
+  const { width, fontScale } = useWindowDimensions();
+  const hasColumns = width / fontScale >= TWO_COLUMN_MIN_WIDTH;
+
   return (
     <View className={clsx('rounded-xl px-3 pb-1 pt-2.5', className)}>
       <Text variant="caption" color="muted">
@@ -18,15 +24,19 @@ export function AnalogyPairs({ pairs, className }) {
             role="listitem"
             aria-label={t('card.pair', { idea, familiar })}
             className={clsx(
-              'flex-row items-center gap-2 py-1.5',
+              'flex-row flex-wrap items-center gap-x-2 py-1.5',
               index > 0 && 'border-t border-line',
             )}
           >
-            <Text selectable variant="smallBold" className="flex-[3]">
+            <Text
+              selectable
+              variant="smallBold"
+              className={hasColumns ? 'w-[42%]' : 'w-full'}
+            >
               {idea}
             </Text>
             <Icon name="arrow-left-right" size={16} color="muted" />
-            <Text selectable variant="small" className="flex-[4]">
+            <Text selectable variant="small" className="min-w-0 flex-1">
               {familiar}
             </Text>
           </View>

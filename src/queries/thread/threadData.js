@@ -50,11 +50,10 @@ export function appendPage(thread, { items, nextCursor }) {
     return thread;
   }
   const laterReplies = items.filter(reply => compareIds(reply.id, lastId) > 0);
-  return {
-    ...thread,
-    replies: [...thread.replies, ...laterReplies],
-    nextCursor,
-  };
+  const replies = [...thread.replies, ...laterReplies];
+  // Until the last page, only the server knows the leads of later replies.
+  const leads = nextCursor ? thread.leads : getLeads(replies);
+  return { ...thread, replies, nextCursor, leads };
 }
 
 export function addReply(thread, reply) {

@@ -133,6 +133,17 @@ test('an overlapping page adds only its later replies', () => {
   expect(getReplyIds(thread)).toEqual(['1', '2', '3']);
 });
 
+test('the last page adds leads that were posted after the first load', () => {
+  const page = {
+    items: [buildReply('2', { analogyLead: 'a hose' })],
+    nextCursor: null,
+  };
+
+  const thread = appendPage(createThread(buildResponse(['1'], '1')), page);
+
+  expect(thread.leads).toMatchObject([{ replyId: '2' }]);
+});
+
 test('a late page does not move nextCursor back', () => {
   const page = { items: [buildReply('2')], nextCursor: '2' };
 

@@ -25,7 +25,7 @@ export function LeadStrip({ leads, isPinned, onLeadPress }) {
             onPress={() => onLeadPress(replyId)}
             className="py-2 active:opacity-70"
           >
-            <View className="min-h-9 max-w-56 flex-row items-center gap-1.5 rounded-full border border-line bg-card px-3.5 py-1">
+            <View className="min-h-9 min-w-11 max-w-56 flex-row items-center justify-center gap-1.5 rounded-full border border-line bg-card px-3.5 py-1">
               {isAi && <Icon name="creation" size={16} color="ai" />}
               <Text variant="leadSmall" numberOfLines={1} className="shrink">
                 {lead}

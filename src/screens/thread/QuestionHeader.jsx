@@ -48,7 +48,7 @@ export function QuestionHeader({ question }) {
       <PostText text={question.body} />
       <PhotoStrip photoUrls={question.photoUrls} />
       <FamiliarTopics question={question} />
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <MemberLink
           member={question.author}
           detail={<PostTime post={question} />}

@@ -1,8 +1,9 @@
 import { useCallback, useState } from 'react';
-import { compareIds, getLatestId } from '@queries/thread/threadData';
+import { compareIds, findReply, getLatestId } from '@queries/thread/threadData';
 
 /** Tracks the replies that arrived during this visit below the furthest one shown. */
-export function useUnseenReplies({ newReplyIds }) {
+export function useUnseenReplies(thread) {
+  const { newReplyIds } = thread;
   const [lastSeenId, setLastSeenId] = useState(() =>
     getLatestId(['0', ...newReplyIds]),
   );
@@ -13,6 +14,7 @@ export function useUnseenReplies({ newReplyIds }) {
   );
   const unseenReplyIds = newReplyIds
     .filter(replyId => compareIds(replyId, lastSeenId) > 0)
+    .filter(replyId => findReply(thread, replyId)?.status !== 'deleted')
     .sort(compareIds);
 
   return { unseenReplyIds, markRepliesSeen };

@@ -46,7 +46,11 @@ export function Toast({ message, tone = 'info', action, onDismiss }) {
       >
         <Icon {...ICON_PROPS_BY_TONE[tone]} />
         <View className="flex-1 flex-row flex-wrap items-center justify-end">
-          <Text role="alert" variant="small" className="grow basis-36 py-2">
+          <Text
+            role="alert"
+            variant="small"
+            className="min-w-0 grow basis-36 py-2"
+          >
             {message}
           </Text>
           {action && (

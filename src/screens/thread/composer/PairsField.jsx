@@ -14,26 +14,25 @@ import {
   Text,
   TextField,
 } from '@components/common';
+import { AddPartPill } from './AddPartPill';
 
 // A counter under each of 16 short fields would bury them.
 const COUNTER_MIN_LENGTH = 40;
 
-/** `pairArray` is the useFieldArray result for the form's `pairs`. */
-export function PairsField({ form, pairArray }) {
+export function PairsField({ form, pairs, onAdd, onRemove }) {
   const { t } = useTranslation('composer');
-  const { fields, remove } = pairArray;
 
   return (
     <View className="gap-1.5">
       <FieldLabel
         label={t('thread:card.pairs')}
         note={t('common:counter', {
-          current: fields.length,
+          current: pairs.length,
           max: COUNT_LIMITS.pairs,
         })}
       />
-      {fields.map((field, index) => (
-        <View key={field.id} className="flex-row items-start">
+      {pairs.map((pair, index) => (
+        <View key={pair.id} className="flex-row items-start">
           <PairSideField
             control={form.control}
             index={index}
@@ -57,13 +56,18 @@ export function PairsField({ form, pairArray }) {
             color="muted"
             label={t('pairs.remove', { number: index + 1 })}
             className="-mr-2.5 mt-0.5"
-            onPress={() => remove(index)}
+            onPress={() => onRemove(index)}
           />
         </View>
       ))}
       <Text variant="caption" color="muted">
         {t('pairs.hint')}
       </Text>
+      {pairs.length < COUNT_LIMITS.pairs && (
+        <View className="flex-row">
+          <AddPartPill label={t('pairs.another')} onPress={onAdd} />
+        </View>
+      )}
     </View>
   );
 }

@@ -8,8 +8,9 @@ import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Pill, TextField } from '@components/common';
+import { TextField } from '@components/common';
 import { PhotosField } from '@components/photo/PhotosField';
+import { AddPartPill } from './AddPartPill';
 import { PairsField } from './PairsField';
 
 const OPTIONAL_PARTS = ['analogyLead', 'analogyLimit', 'photos'];
@@ -19,8 +20,11 @@ export function ReplyFields({ draft, mode }) {
   const { t } = useTranslation('composer');
   const { form } = draft;
   const { control } = form;
-  const pairArray = useFieldArray({ control, name: 'pairs' });
-  const pairCount = pairArray.fields.length;
+  const {
+    fields: pairs,
+    append,
+    remove,
+  } = useFieldArray({ control, name: 'pairs' });
 
   const [addedPart, setAddedPart] = useState(
     mode === 'answer' ? 'analogyLead' : null,
@@ -30,6 +34,10 @@ export function ReplyFields({ draft, mode }) {
       part => part === addedPart || form.getValues(part).length > 0,
     ),
   );
+
+  function addPair() {
+    append({ idea: '', familiar: '' });
+  }
 
   function addPart(part) {
     setShownParts([...shownParts, part]);
@@ -68,7 +76,14 @@ export function ReplyFields({ draft, mode }) {
         multiline
         autoFocus={mode !== 'answer'}
       />
-      {pairCount > 0 && <PairsField form={form} pairArray={pairArray} />}
+      {pairs.length > 0 && (
+        <PairsField
+          form={form}
+          pairs={pairs}
+          onAdd={addPair}
+          onRemove={remove}
+        />
+      )}
       {shownParts.includes('analogyLimit') && (
         <TextField
           control={control}
@@ -86,11 +101,8 @@ export function ReplyFields({ draft, mode }) {
         <PhotosField draft={draft} maxCount={COUNT_LIMITS.replyPhotos} />
       )}
       <View className="-my-1 flex-row flex-wrap gap-x-2">
-        {pairCount < COUNT_LIMITS.pairs && (
-          <AddPartPill
-            label={t(pairCount === 0 ? 'thread:card.pairs' : 'pairs.another')}
-            onPress={() => pairArray.append({ idea: '', familiar: '' })}
-          />
+        {pairs.length === 0 && (
+          <AddPartPill label={t('thread:card.pairs')} onPress={addPair} />
         )}
         {OPTIONAL_PARTS.filter(part => !shownParts.includes(part)).map(part => (
           <AddPartPill
@@ -101,18 +113,5 @@ export function ReplyFields({ draft, mode }) {
         ))}
       </View>
     </>
-  );
-}
-
-function AddPartPill({ label, onPress }) {
-  const { t } = useTranslation('composer');
-  return (
-    <Pill
-      icon="plus"
-      iconColor="action"
-      label={label}
-      aria-label={t('addPart', { label })}
-      onPress={onPress}
-    />
   );
 }
