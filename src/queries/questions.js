@@ -10,7 +10,7 @@ import { truncatePages } from './client/serializeCache';
 import { useCursorList } from './useCursorList';
 
 /** The prefix of every paginated list of questions. */
-export const QUESTION_LISTS_QUERY_KEY = ['questions'];
+const QUESTION_LISTS_QUERY_KEY = ['questions'];
 export const MEMBER_QUESTIONS_QUERY_KEY = [
   ...QUESTION_LISTS_QUERY_KEY,
   'member',

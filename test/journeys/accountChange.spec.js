@@ -1,8 +1,6 @@
 import {
-  createMember,
   createMembers,
   createQuestion,
-  TEST_PASSWORD,
   VALID_QUESTION,
 } from '../support/factories.js';
 import {
@@ -10,31 +8,20 @@ import {
   findBodyField,
   findQuestionCard,
   waitForPersistedText,
+  openFilledAsk,
 } from './support/asking.js';
 import { expect, test } from './support/fixtures.js';
-import {
-  findButton,
-  findField,
-  findText,
-  openTab,
-} from './support/locators.js';
-
-async function signIn(page, member) {
-  await findField(page, 'E-mail').fill(member.email);
-  await findField(page, 'Password').fill(TEST_PASSWORD);
-  await findButton(page, 'Sign in').click();
-}
+import { findText, openTab } from './support/locators.js';
+import { submitSignIn } from './support/signIn.js';
 
 test('a draft is still there after the token ends and a new sign-in', async ({
   server,
   openApp,
 }) => {
-  const member = await createMember(server);
-  const page = await openApp(member);
-  await fillQuestion(page);
+  const { member, page } = await openFilledAsk(server, openApp);
 
   await member.post('/auth/logout');
-  await signIn(page, member);
+  await submitSignIn(page, member.email);
 
   await openTab(page, 'Ask');
   await expect(findBodyField(page)).toHaveValue(VALID_QUESTION.body);
@@ -52,7 +39,7 @@ test('the next member on a phone gets no cached Feed or draft of the last', asyn
 
   await firstMember.post('/auth/logout');
   await page.route(`${server.url}/questions?*`, route => route.abort());
-  await signIn(page, secondMember);
+  await submitSignIn(page, secondMember.email);
 
   await expect(findText(page, 'Couldn’t load this')).toBeVisible();
   await expect(findQuestionCard(page, title)).toBeHidden();

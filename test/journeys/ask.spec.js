@@ -10,6 +10,7 @@ import {
   findThreadTitle,
   findTitleField,
   listQuestions,
+  openFilledAsk,
 } from './support/asking.js';
 import { expect, test } from './support/fixtures.js';
 import {
@@ -51,9 +52,7 @@ test('Acceptance 10: asking offline saves a draft and sends nothing later', asyn
   server,
   openApp,
 }) => {
-  const member = await createMember(server);
-  const page = await openApp(member);
-  await fillQuestion(page);
+  const { member, page } = await openFilledAsk(server, openApp);
   await page.context().setOffline(true);
   await expect(findText(page, 'Showing saved content').last()).toBeVisible();
 
@@ -130,9 +129,7 @@ test('a similar question appears while typing, without moving the form', async (
 });
 
 test('Retry after a lost response posts once', async ({ server, openApp }) => {
-  const member = await createMember(server);
-  const page = await openApp(member);
-  await fillQuestion(page);
+  const { member, page } = await openFilledAsk(server, openApp);
   await dropNextPostResponse(page, server);
 
   await findButton(page, 'Post').click();
@@ -148,9 +145,7 @@ test('text changed after a lost response is offered as an edit', async ({
   openApp,
 }) => {
   const title = 'Is voltage the same as current?';
-  const member = await createMember(server);
-  const page = await openApp(member);
-  await fillQuestion(page);
+  const { member, page } = await openFilledAsk(server, openApp);
   await dropNextPostResponse(page, server);
   await findButton(page, 'Post').click();
   await expect(findAlert(page, 'couldn’t confirm')).toBeVisible();

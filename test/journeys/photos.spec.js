@@ -1,18 +1,17 @@
 import { HOUR_MS } from '@lamplike/rules';
-import { createMember, VALID_QUESTION } from '../support/factories.js';
+import { VALID_QUESTION } from '../support/factories.js';
 import { createBlankImage } from '../support/photos.js';
 import {
-  fillQuestion,
   findThreadTitle,
   listQuestions,
   pickPhoto,
+  openFilledAsk,
 } from './support/asking.js';
 import { expect, test } from './support/fixtures.js';
 import { findAlert, findButton, openTab } from './support/locators.js';
 
 test('a question’s photo opens full screen', async ({ server, openApp }) => {
-  const page = await openApp(await createMember(server));
-  await fillQuestion(page);
+  const { page } = await openFilledAsk(server, openApp);
   await pickPhoto(page);
   await expect(findButton(page, 'Remove photo 1')).toBeVisible();
 
@@ -29,9 +28,7 @@ test('a draft survives a reload, and uploads its expired photo again', async ({
   server,
   openApp,
 }) => {
-  const member = await createMember(server);
-  const page = await openApp(member);
-  await fillQuestion(page);
+  const { member, page } = await openFilledAsk(server, openApp);
   await pickPhoto(page);
   await expect(findButton(page, 'Remove photo 1')).toBeVisible();
   await expect(page.getByLabel('Uploading photo 1')).toBeHidden();
@@ -52,8 +49,7 @@ test('a GIF is refused with its reason, and the text still posts', async ({
   server,
   openApp,
 }) => {
-  const page = await openApp(await createMember(server));
-  await fillQuestion(page);
+  const { page } = await openFilledAsk(server, openApp);
 
   await pickPhoto(page, await createBlankImage(8, 8).gif().toBuffer());
 

@@ -1,4 +1,8 @@
-import { fetchBody, VALID_QUESTION } from '../../support/factories.js';
+import {
+  createMember,
+  fetchBody,
+  VALID_QUESTION,
+} from '../../support/factories.js';
 import { createBlankImage } from '../../support/photos.js';
 import { findButton, findField, openTab } from './locators.js';
 
@@ -25,6 +29,14 @@ export async function fillQuestion(page, overrides) {
   await findTitleField(page).fill(title);
   await findBodyField(page).fill(body);
   await page.getByRole('radio', { name: 'Physics' }).click();
+}
+
+/** Opens the app as a new member, with a valid question typed into Ask. */
+export async function openFilledAsk(server, openApp) {
+  const member = await createMember(server);
+  const page = await openApp(member);
+  await fillQuestion(page);
+  return { member, page };
 }
 
 /** Picks `bytes`, or a small JPEG, from the gallery. */
