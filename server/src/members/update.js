@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { lockAccount } from '../auth/lockAccount.js';
+import { ApiError } from '../errors.js';
 import { awardProfileBonus } from '../rewards/profileBonus.js';
 import { getOwnProfile } from './profile.js';
 import { reserveNickname } from './reserveNickname.js';
@@ -12,6 +13,9 @@ export function updateProfile(
 ) {
   return database.runTransaction(async transaction => {
     await lockAccount(transaction, viewer);
+    if (viewer.isSuspended && nickname) {
+      await assertNicknameUnchanged(transaction, viewer.id, nickname);
+    }
     const nicknameKey =
       nickname && (await reserveNickname(transaction, viewer, nickname));
     await transaction.query(sql`
@@ -28,4 +32,15 @@ export function updateProfile(
     await awardProfileBonus(transaction, viewer.id, clock.now());
     return getOwnProfile(transaction, viewer.id);
   });
+}
+
+// A nickname shows on every post, so a rename would publish new text.
+async function assertNicknameUnchanged(transaction, memberId, nickname) {
+  const profile = await getOwnProfile(transaction, memberId);
+  if (nickname !== profile.nickname) {
+    throw new ApiError(
+      'suspended',
+      `Member ${memberId} is suspended and cannot change their nickname.`,
+    );
+  }
 }

@@ -158,6 +158,16 @@ describe('suspension', () => {
     );
   });
 
+  it('rejects a change of nickname', async () => {
+    const response = await guide.patch('/me', { nickname: 'Renamed' });
+    assertError(response, 403, 'suspended');
+  });
+
+  it('allows a change of interests under the same nickname', async () => {
+    const profile = { nickname: guide.nickname, interests: ['math'] };
+    assertStatus(await guide.patch('/me', profile), 200);
+  });
+
   it('ends with Restore', async () => {
     await applyModeration(moderator, 'restore', 'user', guide);
     assertStatus(await guide.post('/questions', VALID_QUESTION), 201);
