@@ -62,7 +62,7 @@ test('a lead scrolls to a reply that is not loaded yet', async ({
   server,
   openApp,
 }) => {
-  const { guide, reader, question } = await createLongThread(server, 55);
+  const { guide, reader, question } = await createLongThread(server, 100);
   await createReply(guide, question, { analogyLead: 'a hose' });
   const reply = await createReply(guide, question, {
     analogyLead: 'a ski lift',

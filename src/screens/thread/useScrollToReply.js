@@ -9,10 +9,9 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '@components/common';
 import { useErrorToast } from '@hooks/useErrorToast';
 import { useLoadThroughReply } from '@queries/thread/useThread';
-import { DIVIDER_ROW_INDEX } from './threadRows';
+import { scrollToRow } from './scrollToRow';
 
 const HIGHLIGHT_DURATION_MS = 3000;
-const TARGET_TOP_MARGIN = 10;
 
 /**
  * `scrollToReply(replyId)` loads the thread as far as that reply, scrolls to it
@@ -53,23 +52,20 @@ export function useScrollToReply({
   );
   const isTargetGone = targetIndex === -1;
 
-  const revealTarget = useEffectEvent(() => {
+  const revealTarget = useEffectEvent(signal => {
     if (isTargetGone) {
       showToast({ message: t('gone.reply') });
       setTarget(null);
       return;
     }
-    const list = listRef.current;
-    const pinnedRowHeight = list.getLayout(DIVIDER_ROW_INDEX).height;
-    list.scrollToIndex({
-      index: targetIndex,
-      viewOffset: -(pinnedRowHeight + TARGET_TOP_MARGIN),
-    });
+    scrollToRow(listRef.current, targetIndex, signal);
   });
 
   useEffect(() => {
     if (target && isListLoaded) {
-      revealTarget();
+      const controller = new AbortController();
+      revealTarget(controller.signal);
+      return () => controller.abort();
     }
   }, [target, isTargetGone, isListLoaded]);
 
