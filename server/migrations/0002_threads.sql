@@ -65,6 +65,7 @@ CREATE TABLE replies (
 ) WITH (fillfactor = 85);
 CREATE INDEX replies_by_question ON replies (question_id, id);
 CREATE INDEX replies_by_author ON replies (author_id, id);
+CREATE INDEX replies_with_lead ON replies (question_id, id) WHERE analogy_lead IS NOT NULL;
 CREATE INDEX replies_by_parent ON replies (reply_to_id) WHERE reply_to_id IS NOT NULL;
 CREATE UNIQUE INDEX replies_one_ai_reply ON replies (question_id) WHERE author_id IS NULL;
 

@@ -14,10 +14,12 @@ export const pageQuerySchema = z.object({
 
 /**
  * Selects one row more than `limit`, which shows whether another page exists.
- * The number is a literal, since PostgreSQL replans a bound LIMIT on each run.
+ * A page size is a literal, since PostgreSQL replans a bound LIMIT on each run.
+ * Larger limits are bound, as they have too many values to prepare each.
  */
 export function buildLimitClause(limit) {
-  return raw(`LIMIT ${Number(limit) + 1}`);
+  const rowCount = Number(limit) + 1;
+  return sql`LIMIT ${limit <= PAGE_SIZES.max ? raw(String(rowCount)) : rowCount}`;
 }
 
 /** Ends a WHERE clause with the cursor, order and limit of a newest-first page. */

@@ -22,6 +22,8 @@ export function createRequestLogger(logger) {
         route: response.req.route?.path,
         status: response.statusCode,
       }),
+      // Without this, pino-http serializes each raw request for a logger that is never used.
+      req: () => undefined,
       // sendError logs the real error; pino-http only synthesizes one from the status.
       err: () => undefined,
     },

@@ -5,31 +5,26 @@ import { notifyAboutLamp } from '../notifications/create.js';
 import { lockReply } from '../posts/locks.js';
 import { assertNotHidden } from '../posts/permissions.js';
 import { awardGrowthTitles } from '../rewards/growthTitles.js';
-import { adjustLampCounts } from './counters.js';
+import { applyLampChange } from './counters.js';
 
 export function lightLamp({ database, clock }, viewer, replyId) {
   return database.runTransaction(async transaction => {
     const reply = await lockReply(transaction, viewer, replyId);
     assertAcceptsLamp(reply, viewer);
     const now = clock.now();
-    const { rowCount } = await transaction.query(sql`
+    const insertion = sql`
       INSERT INTO lamps (reply_id, giver_id, receiver_id, created_at)
       VALUES (${replyId}, ${viewer.id}, ${reply.authorId}, ${now})
-      ON CONFLICT DO NOTHING`);
-    if (rowCount === 0) {
+      ON CONFLICT DO NOTHING`;
+    const change = await applyLampChange(transaction, reply, insertion, 1);
+    if (!change) {
       const existingLamp = await transaction.queryRow(sql`
         SELECT created_at FROM lamps WHERE reply_id = ${replyId} AND giver_id = ${viewer.id}`);
       return presentLampState(reply, existingLamp.created_at);
     }
-    const { updatedReply, authorProgress } = await adjustLampCounts(
-      transaction,
-      reply,
-      viewer.id,
-      1,
-    );
     await notifyAboutLamp(transaction, reply, viewer.id, now);
-    await awardGrowthTitles(transaction, authorProgress, now);
-    return presentLampState(updatedReply, now);
+    await awardGrowthTitles(transaction, change.authorProgress, now);
+    return presentLampState(change.updatedReply, now);
   });
 }
 
@@ -37,13 +32,13 @@ export function unlightLamp({ database, clock }, viewer, replyId) {
   return database.runTransaction(async transaction => {
     const reply = await lockReply(transaction, viewer, replyId);
     assertAcceptsLamp(reply, viewer);
-    const lamp = await transaction.queryRow(sql`
-      DELETE FROM lamps WHERE reply_id = ${replyId} AND giver_id = ${viewer.id}
-      RETURNING created_at`);
-    if (!lamp) {
+    const deletion = sql`
+      DELETE FROM lamps WHERE reply_id = ${replyId} AND giver_id = ${viewer.id}`;
+    const change = await applyLampChange(transaction, reply, deletion, -1);
+    if (!change) {
       return presentLampState(reply, null);
     }
-    const deadline = getUnlightDeadline(lamp.created_at);
+    const deadline = getUnlightDeadline(change.litAt);
     if (clock.now() > deadline) {
       // Throwing rolls the DELETE back.
       throw new ApiError(
@@ -51,13 +46,7 @@ export function unlightLamp({ database, clock }, viewer, replyId) {
         `The lamp on reply ${replyId} could be removed until ${deadline.toISOString()}.`,
       );
     }
-    const { updatedReply } = await adjustLampCounts(
-      transaction,
-      reply,
-      viewer.id,
-      -1,
-    );
-    return presentLampState(updatedReply, null);
+    return presentLampState(change.updatedReply, null);
   });
 }
 

@@ -32,7 +32,7 @@ export async function lockQuestion(transaction, viewer, questionId) {
 export async function lockReply(transaction, viewer, replyId) {
   const row = await transaction.queryRow(sql`
     SELECT r.author_id, r.visibility, r.lamp_count, r.lamp_version, r.question_id,
-      q.author_id AS question_author_id, q.visibility AS question_visibility
+      q.author_id AS question_author_id, q.visibility AS question_visibility, q.is_answered
     FROM questions q
     JOIN replies r ON r.question_id = q.id
     WHERE r.id = ${replyId} AND r.visibility <> 'deleted'
@@ -52,6 +52,7 @@ export async function lockReply(transaction, viewer, replyId) {
       id: row.question_id,
       authorId: row.question_author_id,
       visibility: row.question_visibility,
+      isAnswered: row.is_answered,
     },
   };
 }

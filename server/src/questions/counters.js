@@ -5,15 +5,18 @@ export async function adjustQuestionCount(transaction, memberId, delta) {
     UPDATE members SET question_count = question_count + ${delta} WHERE id = ${memberId}`);
 }
 
-/** Recomputes is_answered, which holds while a visible reply has a lamp. */
-export async function refreshAnsweredFlag(transaction, questionId) {
-  const { rowCount } = await transaction.query(sql`
-    UPDATE questions SET is_answered = NOT is_answered
-    WHERE id = ${questionId} AND is_answered <> EXISTS (
-      SELECT FROM replies
-      WHERE question_id = ${questionId} AND visibility = 'visible' AND lamp_count > 0
-    )`);
-  if (rowCount > 0) {
+/**
+ * Recomputes is_answered, which holds while a visible reply has a lamp.
+ * `questionCondition` selects locked rows of `questions q`.
+ */
+export async function refreshAnsweredFlags(transaction, questionCondition) {
+  const changedRows = await transaction.queryRows(sql`
+    UPDATE questions q SET is_answered = NOT is_answered
+    WHERE ${questionCondition} AND is_answered <> EXISTS (
+      SELECT FROM replies WHERE question_id = q.id AND visibility = 'visible' AND lamp_count > 0
+    )
+    RETURNING id`);
+  for (const { id: questionId } of changedRows) {
     transaction.publishAfterCommit({ type: 'thread.changed', questionId });
   }
 }

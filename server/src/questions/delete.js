@@ -1,24 +1,32 @@
 import sql from 'sql-template-tag';
 import { lockOwnQuestion } from '../posts/locks.js';
-import { writeQuestionContent } from './edit.js';
-import { setQuestionVisibility } from './setVisibility.js';
-
-const EMPTY_CONTENT = { title: '', body: '', familiarWith: [], photoUrls: [] };
+import { setQuestionsVisibility } from './setVisibility.js';
 
 export function deleteQuestion({ database }, viewer, questionId) {
   return database.runTransaction(async transaction => {
-    await eraseQuestion(
-      transaction,
-      await lockOwnQuestion(transaction, viewer, questionId),
-    );
+    const question = await lockOwnQuestion(transaction, viewer, questionId);
+    await eraseQuestions(transaction, [question]);
   });
 }
 
-/** Erases a locked question's text and photos. The row stays as its replies' parent. */
-export async function eraseQuestion(transaction, question) {
-  await writeQuestionContent(transaction, question, EMPTY_CONTENT, null);
+/**
+ * Erases the text and photos of one author's locked questions. The rows stay as
+ * their replies' parents.
+ */
+export async function eraseQuestions(transaction, questions) {
+  const questionIds = questions.map(question => question.id);
   await transaction.query(sql`
-    UPDATE questions SET ai_status = 'skipped', ai_next_at = NULL
-    WHERE id = ${question.id} AND ai_next_at IS NOT NULL`);
-  await setQuestionVisibility(transaction, question, 'deleted');
+    UPDATE questions SET
+      title = '', body = '', familiar_with = DEFAULT, photo_urls = DEFAULT, edited_at = NULL,
+      ai_status = CASE WHEN ai_next_at IS NULL THEN ai_status ELSE 'skipped' END,
+      ai_next_at = NULL
+    WHERE id = ANY(${questionIds})`);
+  for (const table of [sql`photos`, sql`search_entries`]) {
+    await transaction.query(sql`
+      DELETE FROM ${table} WHERE question_id = ANY(${questionIds}) AND reply_id IS NULL`);
+  }
+  await transaction.query(
+    sql`DELETE FROM title_keywords WHERE question_id = ANY(${questionIds})`,
+  );
+  await setQuestionsVisibility(transaction, questions, 'deleted');
 }

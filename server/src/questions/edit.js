@@ -24,17 +24,11 @@ export function editQuestion({ database, clock }, viewer, questionId, content) {
 }
 
 /** Replaces the text and photos of a locked question. */
-export async function writeQuestionContent(
-  transaction,
-  question,
-  content,
-  editedAt,
-) {
+async function writeQuestionContent(transaction, question, content, editedAt) {
   const questionId = question.id;
   await transaction.query(sql`
     UPDATE questions SET
-      title = ${content.title}, body = ${content.body},
-      subject = coalesce(${content.subject}, subject),
+      title = ${content.title}, body = ${content.body}, subject = ${content.subject},
       familiar_with = ${content.familiarWith}, photo_urls = ${content.photoUrls},
       edited_at = ${editedAt}
     WHERE id = ${questionId}`);

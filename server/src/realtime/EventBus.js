@@ -85,10 +85,11 @@ export class EventBus extends EventEmitter {
       const client = this.#client;
       const batch = [...this.#pendingPayloads];
       try {
-        await client.query(
-          'SELECT pg_notify($1, payload) FROM unnest($2::text[]) AS payload',
-          [CHANNEL, batch],
-        );
+        await client.query({
+          name: 'publish_events',
+          text: 'SELECT pg_notify($1, payload) FROM unnest($2::text[]) AS payload',
+          values: [CHANNEL, batch],
+        });
         this.#pendingPayloads.splice(0, batch.length);
       } catch (error) {
         this.#handleConnectionLoss(client, error);

@@ -15,7 +15,7 @@ export function editReply({ database, clock }, viewer, replyId, content) {
 }
 
 /** Replaces the text and photos of a locked reply. Its parent reply never changes. */
-export async function writeReplyContent(transaction, reply, content, editedAt) {
+async function writeReplyContent(transaction, reply, content, editedAt) {
   const questionId = reply.question.id;
   await transaction.query(sql`
     UPDATE replies SET

@@ -78,7 +78,11 @@ export async function insertReply(
     question,
   };
   await notifyAboutReply(transaction, reply, now);
-  const authorProgress = await adjustReplyCounts(transaction, reply, 1);
+  const authorProgress = await adjustReplyCounts(
+    transaction,
+    sql`r.id = ${replyId}`,
+    1,
+  );
   if (authorProgress) {
     await awardGrowthTitles(transaction, authorProgress, now);
     await awardAnswerRewards(transaction, authorProgress, now);

@@ -4,6 +4,7 @@ import {
   getUnlightDeadline,
 } from '@lamplike/rules';
 import sql from 'sql-template-tag';
+import { formatTimestamp } from '../database/timestamps.js';
 import { MEMBER_COLUMNS, presentMember } from '../members/present.js';
 
 const PARENT_JSON = sql`(
@@ -18,7 +19,9 @@ const PARENT_JSON = sql`(
 export function buildReplyColumns(viewer) {
   return sql`
     r.id, r.question_id, r.analogy_lead, r.body, r.pairs, r.analogy_limit, r.invitation,
-    r.photo_urls, r.lamp_count, r.lamp_version, r.visibility, r.created_at, r.edited_at,
+    r.photo_urls, r.lamp_count, r.lamp_version, r.visibility,
+    ${formatTimestamp(sql`r.created_at`)} AS created_at,
+    ${formatTimestamp(sql`r.edited_at`)} AS edited_at,
     ${MEMBER_COLUMNS},
     CASE WHEN r.reply_to_id IS NOT NULL THEN ${PARENT_JSON} END AS parent,
     CASE WHEN r.lamp_count > 0 THEN (

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { presentPage } from '../database/pagination.js';
+import { buildLimitClause, presentPage } from '../database/pagination.js';
 import { createNotFoundError } from '../errors.js';
 import {
   buildQuestionAccessCondition,
@@ -35,7 +35,6 @@ export async function queryThreadReplies(
   questionId,
   { cursor = '0', limit },
 ) {
-  // The limit is bound: with `through` it has too many values to prepare each.
   const rows = await database.queryRows(sql`
     SELECT ${buildReplyColumns(viewer)}
     FROM replies r
@@ -43,7 +42,7 @@ export async function queryThreadReplies(
     WHERE r.question_id = ${questionId} AND r.id > ${cursor}
       AND ${buildReplyAccessCondition(viewer)}
     ORDER BY r.id
-    LIMIT ${limit + 1}`);
+    ${buildLimitClause(limit)}`);
   return presentPage(rows, limit, presentReply);
 }
 

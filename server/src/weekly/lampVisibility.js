@@ -1,16 +1,11 @@
-// Keeps lamps.is_public, which Weekly reads, in step with a locked thread.
 import sql from 'sql-template-tag';
 import { IS_REPLY_PUBLIC } from '../posts/visibility.js';
 
-export function refreshReplyLampVisibility(transaction, replyId) {
-  return refreshLampVisibility(transaction, sql`r.id = ${replyId}`);
-}
-
-export function refreshThreadLampVisibility(transaction, questionId) {
-  return refreshLampVisibility(transaction, sql`q.id = ${questionId}`);
-}
-
-async function refreshLampVisibility(transaction, replyCondition) {
+/**
+ * Recomputes lamps.is_public, which Weekly reads, in locked threads.
+ * `replyCondition` selects from `replies r` joined to `questions q`.
+ */
+export async function refreshLampVisibility(transaction, replyCondition) {
   await transaction.query(sql`
     UPDATE lamps SET is_public = NOT is_public
     FROM replies r JOIN questions q ON q.id = r.question_id

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
-import { eraseQuestion } from '../../questions/delete.js';
-import { eraseReply } from '../../replies/delete.js';
+import { eraseQuestions } from '../../questions/delete.js';
+import { eraseReplies } from '../../replies/delete.js';
 
 /** Locks each question that the member asked or replied to, and returns their ids. */
 export async function lockMemberThreads(transaction, memberId) {
@@ -17,23 +17,11 @@ export async function lockMemberThreads(transaction, memberId) {
 
 /** Erases every post of a member whose threads are locked. */
 export async function eraseMemberPosts(transaction, memberId) {
-  const replies = await transaction.queryRows(sql`
-    SELECT r.id, r.author_id AS "authorId", r.visibility,
-      json_build_object(
-        'id', q.id::text, 'authorId', q.author_id::text, 'visibility', q.visibility
-      ) AS question
-    FROM replies r
-    JOIN questions q ON q.id = r.question_id
-    WHERE r.author_id = ${memberId} AND r.visibility <> 'deleted'`);
-  for (const reply of replies) {
-    await eraseReply(transaction, reply);
-  }
+  await eraseReplies(transaction, sql`r.author_id = ${memberId}`);
   const questions = await transaction.queryRows(sql`
     SELECT id, author_id AS "authorId", visibility FROM questions
     WHERE author_id = ${memberId} AND visibility <> 'deleted'`);
-  for (const question of questions) {
-    await eraseQuestion(transaction, question);
-  }
+  await eraseQuestions(transaction, questions);
 }
 
 // Only its uploader can attach a photo, so no other member's post is affected.
