@@ -215,13 +215,11 @@ describe('a thread of 135 replies', () => {
   it('lists the first 20 leads in time order', async () => {
     assert.deepEqual(
       (await fetchThread(asker, question)).leads,
-      replyIds
-        .slice(0, 20)
-        .map((replyId, index) => ({
-          replyId,
-          lead: `lead ${index + 1}`,
-          isAi: false,
-        })),
+      replyIds.slice(0, 20).map((replyId, index) => ({
+        replyId,
+        lead: `lead ${index + 1}`,
+        isAi: false,
+      })),
     );
   });
 
