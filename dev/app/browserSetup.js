@@ -1,4 +1,5 @@
 /* eslint-env browser */
+import { AccessibilityInfo, BackHandler } from 'react-native';
 
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 
@@ -29,4 +30,11 @@ export function registerFonts() {
     const weight = family.includes('Bold') ? 'bold' : 'normal';
     document.fonts.add(new FontFace(family, `url("${url}")`, { weight }));
   }
+}
+
+/** react-native-web lacks these. A browser has ARIA roles instead, and no back button. */
+export function stubPhoneApis() {
+  AccessibilityInfo.announceForAccessibilityWithOptions = () => {};
+  AccessibilityInfo.sendAccessibilityEvent = () => {};
+  BackHandler.addEventListener = () => ({ remove() {} });
 }

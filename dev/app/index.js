@@ -6,35 +6,31 @@ import { phonePhotoService } from '@services/photos/phonePhotoService';
 import { createRealtime } from '@services/realtime/createRealtime';
 import { App } from '../../src/App';
 import { browserPhotoService } from './browserPhotoService';
-import { getApiUrlOverride, registerFonts } from './browserSetup';
+import {
+  getApiUrlOverride,
+  registerFonts,
+  stubPhoneApis,
+} from './browserSetup';
 import { createPushService } from './createPushService';
 
-function createBrowserServices() {
-  const baseUrl = getApiUrlOverride() ?? process.env.EXPO_PUBLIC_API_URL;
-  return {
+function registerApp(baseUrl, platformServices) {
+  const services = {
     api: createApi({ baseUrl }),
     realtime: createRealtime({ baseUrl }),
-    photos: browserPhotoService,
+    ...platformServices,
   };
-}
-
-function createPhoneServices() {
-  const baseUrl = process.env.EXPO_PUBLIC_API_URL;
-  return {
-    api: createApi({ baseUrl }),
-    realtime: createRealtime({ baseUrl }),
-    photos: phonePhotoService,
-    push: createPushService(),
-  };
-}
-
-function registerApp(services) {
   registerRootComponent(() => <App services={services} />);
 }
 
 if (Platform.OS === 'web') {
   registerFonts();
-  registerApp(createBrowserServices());
+  stubPhoneApis();
+  registerApp(getApiUrlOverride() ?? process.env.EXPO_PUBLIC_API_URL, {
+    photos: browserPhotoService,
+  });
 } else {
-  registerApp(createPhoneServices());
+  registerApp(process.env.EXPO_PUBLIC_API_URL, {
+    photos: phonePhotoService,
+    push: createPushService(),
+  });
 }

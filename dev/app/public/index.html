@@ -22,6 +22,30 @@
         margin: 0 auto;
         overflow: hidden;
       }
+      @media (min-width: 1000px) {
+        body {
+          display: grid;
+          grid-template: 100% / 1fr 390px 1fr;
+          align-items: center;
+          column-gap: 48px;
+        }
+        body::before {
+          content: 'Lamplike is a phone app. This is its browser preview.\A\A The terminal shows the test logins and each sign-in code.\A\A Open a private window to be a second member.';
+          justify-self: end;
+          max-width: 220px;
+          white-space: pre-line;
+          font: 15px/1.5 NotoSans-Regular;
+          color: light-dark(#374151, #aab2bf);
+        }
+        #root {
+          height: min(844px, 100% - 32px);
+          width: 100%;
+          border-radius: 20px;
+          box-shadow:
+            0 0 0 6px light-dark(#1f2937, #374151),
+            0 24px 60px #03071240;
+        }
+      }
       #root * {
         scrollbar-width: none;
       }
