@@ -1,31 +1,24 @@
 import { randomUUID } from 'node:crypto';
-import pinoHttp from 'pino-http';
 
-function assignRequestId(request, response) {
-  const requestId = randomUUID();
-  response.setHeader('X-Request-Id', requestId);
-  return requestId;
-}
-
+/** Returns middleware that sets `request.log` and logs one line per request. */
 export function createRequestLogger(logger) {
-  return pinoHttp({
-    logger,
-    genReqId: assignRequestId,
-    quietReqLogger: true,
-    quietResLogger: true,
-    wrapSerializers: false,
-    customAttributeKeys: { reqId: 'requestId', res: 'http' },
-    serializers: {
+  return function logRequest(request, response, next) {
+    const startTime = performance.now();
+    const requestId = randomUUID();
+    request.log = logger.child({ requestId });
+    response.setHeader('X-Request-Id', requestId);
+    response.on('close', () => {
       // The route's pattern, because URLs and headers hold search text and tokens.
-      http: response => ({
-        method: response.req.method,
-        route: response.req.route?.path,
+      const http = {
+        method: request.method,
+        route: request.route?.path,
         status: response.statusCode,
-      }),
-      // Without this, pino-http serializes each raw request for a logger that is never used.
-      req: () => undefined,
-      // sendError logs the real error; pino-http only synthesizes one from the status.
-      err: () => undefined,
-    },
-  });
+      };
+      request.log.info(
+        { http, responseTime: Math.round(performance.now() - startTime) },
+        response.writableEnded ? 'request completed' : 'request aborted',
+      );
+    });
+    next();
+  };
 }
