@@ -4,6 +4,7 @@ import { FORMER_MEMBER, SOCKET_CLOSE_CODES } from '@lamplike/rules';
 import { deleteAccount, sendLogin } from '../../../../test/support/accounts.js';
 import {
   assertFieldErrors,
+  assertProperties,
   assertStatus,
 } from '../../../../test/support/assertions.js';
 import {
@@ -158,6 +159,23 @@ describe('account deletion with eraseContent', () => {
     await applyModeration(moderator, 'hide', 'question', hiddenQuestion);
     await deleteAccount(guide, { eraseContent: true });
     await assertCountersMatchRows(server.settings.DATABASE_URL);
+  });
+
+  it('subtracts only the visible ones of several replies in a thread', async () => {
+    await createLamp(asker, await createReply(guide, question));
+    const hiddenReply = await createReply(guide, question);
+    await applyModeration(moderator, 'hide', 'reply', hiddenReply);
+    const deletedReply = await createReply(guide, question);
+    assertStatus(await guide.delete(`/replies/${deletedReply.id}`), 204);
+    await createReply(reader, question);
+
+    await deleteAccount(guide, { eraseContent: true });
+
+    assertProperties((await fetchThread(reader, question)).question, {
+      replyCount: 1,
+      humanReplyCount: 1,
+      status: 'open',
+    });
   });
 });
 
