@@ -1,4 +1,4 @@
-import { normalizeLine } from './text.js';
+import { foldCase, normalizeLine } from './text.js';
 
 const RESERVED_NICKNAMES = [
   'AI guide',
@@ -23,12 +23,7 @@ export function normalizeNickname(text) {
 /** Returns the NFKC, case-folded form under which nicknames are unique. */
 export function getNicknameKey(nickname) {
   const compatibilityForm = stripEmojiFormatting(nickname).normalize('NFKC');
-  // JavaScript has no case folding; this round trip also equates ß/ss and ς/σ.
-  const foldedForm = compatibilityForm
-    .toLowerCase()
-    .toUpperCase()
-    .toLowerCase();
-  return normalizeNickname(foldedForm);
+  return normalizeNickname(foldCase(compatibilityForm));
 }
 
 export function hasInvisibleCharacters(nickname) {

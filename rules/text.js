@@ -21,7 +21,12 @@ export function countCodePoints(text) {
   return Array.from(text).length;
 }
 
-/** Normalizes multi-line text. The first line keeps its indentation. */
+// JavaScript has no case folding; this round trip also equates ß with ss.
+export function foldCase(text) {
+  return text.toLowerCase().toUpperCase().toLowerCase();
+}
+
+/** Normalizes a post's body. The first line keeps its indentation. */
 export function normalizeBody(text) {
   const wellFormedText = removeInvalidCodeUnits(text);
   if (!VISIBLE_CHARACTER.test(wellFormedText)) {
@@ -32,6 +37,11 @@ export function normalizeBody(text) {
     .replace(LINE_TERMINATOR, '\n')
     .replace(LEADING_WHITESPACE, extractIndentation)
     .replace(TRAILING_WHITESPACE, '');
+}
+
+/** Normalizes multi-line text other than a post's body, so it trims both ends. */
+export function normalizeMultiline(text) {
+  return normalizeBody(text).trimStart();
 }
 
 /** Normalizes single-line text. Each run of line breaks becomes one space. */

@@ -12,9 +12,18 @@ import { createTextSchema, removeDuplicates, stringSchema } from './fields.js';
 
 const EMAIL_MAX_LENGTH = 254;
 
-// NFKC converts the full-width characters that CJK keyboards produce.
+// CJK keyboards produce full-width characters and 。, and a pasted address can
+// contain invisible direction marks.
 function normalizeEmail(text) {
-  return normalizeLine(text).normalize('NFKC').toLowerCase();
+  return normalizeLine(text.normalize('NFKC').replace(/\p{Cf}/gu, ''))
+    .replace(/。/g, '.')
+    .toLowerCase();
+}
+
+// The HTML pattern accepts a domain without a dot, and dots that SMTP rejects.
+function hasValidDots(email) {
+  const domain = email.split('@').pop();
+  return domain.includes('.') && !/^\.|\.\.|\.@/.test(email);
 }
 
 function normalizeCode(text) {
@@ -41,7 +50,7 @@ const emailSchema = createTextSchema(normalizeEmail, {
   max: EMAIL_MAX_LENGTH,
 })
   .regex(z.regexes.html5Email, 'invalid_email')
-  .refine(email => email.split('@').pop().includes('.'), 'invalid_email');
+  .refine(hasValidDots, 'invalid_email');
 
 const newPasswordSchema = createTextSchema(
   normalizePassword,

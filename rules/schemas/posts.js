@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { stripLeadLabel } from '../lead.js';
 import { COUNT_LIMITS, TEXT_LIMITS } from '../limits.js';
 import { SUBJECTS } from '../subjects.js';
-import { normalizeBody, normalizeLine } from '../text.js';
+import { normalizeBody, normalizeLine, normalizeMultiline } from '../text.js';
 import {
   createTextSchema,
   idSchema,
@@ -60,7 +60,7 @@ export const replySchema = z.object({
   analogyLead: createOptionalTextSchema(normalizeLead, TEXT_LIMITS.analogyLead),
   pairs: z.array(pairSchema).max(COUNT_LIMITS.pairs, 'too_many').default([]),
   analogyLimit: createOptionalTextSchema(
-    normalizeBody,
+    normalizeMultiline,
     TEXT_LIMITS.analogyLimit,
   ),
   photoUrls: createPhotoUrlsSchema(COUNT_LIMITS.replyPhotos),

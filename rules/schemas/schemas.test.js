@@ -160,6 +160,12 @@ describe('replySchema', () => {
     );
   });
 
+  it('keeps the indentation of the body only', () => {
+    const text = '  indented text';
+    const { data } = parseReply({ body: text, analogyLimit: text });
+    assert.deepEqual([data.body, data.analogyLimit], [text, 'indented text']);
+  });
+
   it('gives the server the same result as the app, which parses first', () => {
     const property = fc.property(textArbitrary, text => {
       const { data } = parseReply({
@@ -173,8 +179,19 @@ describe('replySchema', () => {
   });
 });
 
+describe('reportSchema', () => {
+  it('trims the reason', () => {
+    assert.equal(parseReport({ reason: '  Spam ' }).data.reason, 'Spam');
+  });
+});
+
 describe('signUpSchema', () => {
-  for (const email of [' Sam@Example.org ', 'ｓａｍ＠example．org']) {
+  for (const email of [
+    ' Sam@Example.org ',
+    'ｓａｍ＠example．org',
+    'sam@example。org',
+    '\u202Asam@example.org \u202C',
+  ]) {
     it(`normalizes "${email}"`, () => {
       assert.equal(parseSignUp({ email }).data.email, EMAIL);
     });
@@ -183,6 +200,9 @@ describe('signUpSchema', () => {
   for (const email of [
     'sam',
     'sam@example',
+    '.sam@example.org',
+    'sam.@example.org',
+    'sam..lee@example.org',
     'a@example.org, b@example.org',
     'a@example.org\r\nBcc: b@example.org',
   ]) {

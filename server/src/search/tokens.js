@@ -1,5 +1,5 @@
 // Tokenizing here instead of in SQL makes search independent of the database's locale.
-import { countCodePoints } from '@lamplike/rules';
+import { countCodePoints, foldCase } from '@lamplike/rules';
 
 const CJK_LETTER = String.raw`[\p{L}&&[\p{scx=Hangul}\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}]]`;
 const CJK_PATTERN = new RegExp(CJK_LETTER, 'v');
@@ -27,11 +27,6 @@ function foldText(text) {
       // Recomposes Hangul syllables.
       .normalize('NFC')
   );
-}
-
-// The round trip also equates ß with ss.
-function foldCase(text) {
-  return text.toLowerCase().toUpperCase().toLowerCase();
 }
 
 export function isCjk(word) {
