@@ -2,7 +2,11 @@ import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import { assertError, assertStatus } from '../support/assertions.js';
-import { VALID_QUESTION, VALID_REPLY } from '../support/factories.js';
+import {
+  createMember,
+  VALID_QUESTION,
+  VALID_REPLY,
+} from '../support/factories.js';
 import { sendReport } from '../support/moderation.js';
 import { createBlankImage, sendPhoto } from '../support/photos.js';
 import { startTestServer } from '../support/testServer.js';
@@ -14,6 +18,12 @@ const server = await startTestServer({
 after(server.stop);
 const { asker, reader, question, reply } = await createThread(server);
 const jpeg = await createBlankImage(4, 4).jpeg().toBuffer();
+
+async function consumePoints(rateName, member, pointCount) {
+  for (let index = 0; index < pointCount; index += 1) {
+    await server.rateLimits[rateName].consumePoint(member.id);
+  }
+}
 
 for (const [rateName, limit, sendRequest, successStatus] of [
   ['questions', 20, member => member.post('/questions', VALID_QUESTION), 201],
@@ -31,9 +41,7 @@ for (const [rateName, limit, sendRequest, successStatus] of [
     let lastAllowedResponse, refusedResponse;
 
     before(async () => {
-      for (let count = 1; count < limit; count += 1) {
-        await server.rateLimits[rateName].consumePoint(reader.id);
-      }
+      await consumePoints(rateName, reader, limit - 1);
       lastAllowedResponse = await sendRequest(reader);
       refusedResponse = await sendRequest(reader);
     });
@@ -52,6 +60,36 @@ for (const [rateName, limit, sendRequest, successStatus] of [
 
     it('does not affect another member', async () => {
       assertStatus(await sendRequest(asker), successStatus);
+    });
+  });
+}
+
+for (const [rateName, limit, path, content] of [
+  ['questions', 20, '/questions', VALID_QUESTION],
+  ['replies', 120, `/questions/${question.id}/replies`, VALID_REPLY],
+]) {
+  describe(`an Idempotency-Key past the limit on ${rateName}`, () => {
+    let member, lastPost;
+
+    function sendPost(key) {
+      return member.post(path, content, { 'Idempotency-Key': key });
+    }
+
+    before(async () => {
+      member = await createMember(server);
+      await consumePoints(rateName, member, limit - 1);
+      lastPost = assertStatus(await sendPost('used-key'), 201);
+    });
+
+    it('returns its post if it was used', async () => {
+      assert.equal(
+        assertStatus(await sendPost('used-key'), 201).id,
+        lastPost.id,
+      );
+    });
+
+    it('is refused if it is new', async () => {
+      assertError(await sendPost('new-key'), 429, 'rate_limited');
     });
   });
 }
@@ -78,6 +116,14 @@ describe('a JSON body', () => {
       'Content-Encoding': 'gzip',
     });
     assertError(response, 413, 'payload_too_large');
+  });
+
+  it('is read whatever its Content-Type', async () => {
+    const body = new Blob(['{"language":"ko"}'], { type: 'text/plain' });
+    assert.equal(
+      assertStatus(await asker.patch('/me', body), 200).language,
+      'ko',
+    );
   });
 
   for (const text of ['{"ids":', '[]', 'null']) {

@@ -3,7 +3,10 @@ import express from 'express';
 import { ACCESS, authorizeToken, getBearerToken } from './access.js';
 import { parseInput } from './input.js';
 
-const readJsonBody = promisify(express.json({ limit: '100kb' }));
+// Parses every Content-Type, since a skipped body would read as an empty object.
+const readJsonBody = promisify(
+  express.json({ limit: '100kb', type: () => true }),
+);
 
 /**
  * Builds the Express handler for a route definition:
@@ -11,6 +14,7 @@ const readJsonBody = promisify(express.json({ limit: '100kb' }));
  * - `method`, `path`, `summary`
  * - `access`: a level of ACCESS
  * - `rateLimit`: a rate's name, counted per member or, if public, per IP address
+ * - `isRateLimitExempt(services, input)`: true for a request that may exceed that rate
  * - `params`, `headers`, `query`, `body`: schemas that validate the request
  * - `status` (default 200) and `response`, the schema of the JSON result
  * - `handle(services, { viewer, params, headers, query, body })`: returns the result
@@ -32,15 +36,24 @@ export function createRouteHandler(route, services) {
     if (route.body) {
       await readBody(request, response);
     }
-    const input = parseInput(route, request);
+    const input = { viewer, ...parseInput(route, request) };
     if (route.rateLimit) {
-      await services.rateLimits[route.rateLimit].consumePoint(
-        viewer ? viewer.id : String(request.ip),
-      );
+      const key = viewer ? viewer.id : String(request.ip);
+      await enforceRateLimit(route, services, input, key);
     }
-    const result = await route.handle(services, { viewer, ...input });
+    const result = await route.handle(services, input);
     sendResult(response.status(status), result);
   };
+}
+
+async function enforceRateLimit(route, services, input, key) {
+  try {
+    await services.rateLimits[route.rateLimit].consumePoint(key);
+  } catch (error) {
+    if (!(await route.isRateLimitExempt?.(services, input))) {
+      throw error;
+    }
+  }
 }
 
 function sendJson(response, result) {

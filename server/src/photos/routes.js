@@ -8,7 +8,6 @@ import { uploadPhoto } from './upload.js';
 function sendJpeg(response, jpeg) {
   response.set({
     'Content-Type': 'image/jpeg',
-    'X-Content-Type-Options': 'nosniff',
     'Content-Security-Policy': "default-src 'none'; sandbox",
     // The app's image cache is cleared at sign-out; the phone's HTTP cache is not.
     'Cache-Control': 'private, no-store',

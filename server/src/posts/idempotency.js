@@ -7,6 +7,14 @@ export const idempotencyHeadersSchema = z.object({
   'idempotency-key': z.string().max(255, 'too_long').optional(),
 });
 
+/** True if the viewer has already posted with the request's Idempotency-Key. */
+export async function isRepeatedPost({ database }, { viewer, headers }) {
+  const { rowCount } = await database.query(sql`
+    SELECT FROM idempotency_keys
+    WHERE member_id = ${viewer.id} AND key = ${headers['idempotency-key']}`);
+  return rowCount > 0;
+}
+
 /**
  * Calls `createPost`, unless the member has used `idempotencyKey` before.
  * Returns the id of the new post or of the earlier one.

@@ -10,7 +10,10 @@ import { pageQuerySchema } from '../database/pagination.js';
 import { ACCESS } from '../http/access.js';
 import { idParamsSchema } from '../http/input.js';
 import { createPageResponse } from '../http/responses.js';
-import { idempotencyHeadersSchema } from '../posts/idempotency.js';
+import {
+  idempotencyHeadersSchema,
+  isRepeatedPost,
+} from '../posts/idempotency.js';
 import { askQuestion } from './ask.js';
 import { deleteQuestion } from './delete.js';
 import { editQuestion } from './edit.js';
@@ -41,6 +44,7 @@ export const questionRoutes = [
     summary: 'Ask a question',
     access: ACCESS.writer,
     rateLimit: 'questions',
+    isRateLimitExempt: isRepeatedPost,
     headers: idempotencyHeadersSchema,
     body: questionSchema,
     status: 201,

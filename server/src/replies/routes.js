@@ -3,7 +3,10 @@ import { pageQuerySchema } from '../database/pagination.js';
 import { ACCESS } from '../http/access.js';
 import { idParamsSchema } from '../http/input.js';
 import { createPageResponse } from '../http/responses.js';
-import { idempotencyHeadersSchema } from '../posts/idempotency.js';
+import {
+  idempotencyHeadersSchema,
+  isRepeatedPost,
+} from '../posts/idempotency.js';
 import { listThreadReplies } from '../questions/read.js';
 import { deleteReply } from './delete.js';
 import { editReply } from './edit.js';
@@ -29,6 +32,7 @@ export const replyRoutes = [
     summary: 'Reply to a question or to one of its replies',
     access: ACCESS.writer,
     rateLimit: 'replies',
+    isRateLimitExempt: isRepeatedPost,
     params: idParamsSchema,
     headers: idempotencyHeadersSchema,
     body: replySchema,
