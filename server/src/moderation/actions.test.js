@@ -91,6 +91,16 @@ describe('Hide', () => {
     );
   });
 
+  it('prevents edits of the replies under a hidden question', async () => {
+    const askerReply = await createReply(asker, question);
+    await applyModeration(moderator, 'hide', 'question', question);
+    assertError(
+      await asker.put(`/replies/${askerReply.id}`, VALID_REPLY),
+      403,
+      'content_hidden',
+    );
+  });
+
   it("notifies the thread's subscribers", async () => {
     const socket = await connectMember(reader, question);
     await applyModeration(moderator, 'hide', 'reply', reply);

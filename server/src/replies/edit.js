@@ -9,6 +9,7 @@ export function editReply({ database, clock }, viewer, replyId, content) {
   return database.runTransaction(async transaction => {
     const reply = await lockOwnReply(transaction, viewer, replyId);
     assertNotHidden(reply);
+    assertNotHidden(reply.question);
     await writeReplyContent(transaction, reply, content, clock.now());
     return getReply(transaction, viewer, replyId);
   });
