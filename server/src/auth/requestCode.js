@@ -13,6 +13,7 @@ import { createSignInMail } from '../mail/signInMail.js';
 export async function sendSignInCode(services, { email, language }) {
   const { database, clock } = services;
   const code = generateCode();
+  const codeHash = await hash(code);
   const mailLanguage = language ?? (await getAccountLanguage(database, email));
   // Sent before it is stored, so that a failed delivery keeps the previous code valid.
   await sendRateLimitedMail(services, {
@@ -22,7 +23,7 @@ export async function sendSignInCode(services, { email, language }) {
   const expiresAt = new Date(clock.now().getTime() + SIGN_IN_CODE_LIFETIME_MS);
   await database.query(sql`
     INSERT INTO sign_in_codes (email, code_hash, expires_at)
-    VALUES (${email}, ${await hash(code)}, ${expiresAt})
+    VALUES (${email}, ${codeHash}, ${expiresAt})
     ON CONFLICT (email) DO UPDATE SET
       code_hash = excluded.code_hash, expires_at = excluded.expires_at, attempt_count = 0`);
 }
@@ -40,9 +41,19 @@ async function getAccountLanguage(database, email) {
   return member?.language ?? DEFAULT_LANGUAGE;
 }
 
+// The daily limit is first, so that Retry-After is the longer wait if both are reached.
+async function consumeCodePoints({ codesPerDay, codesPerHour }, email) {
+  await codesPerDay.consumePoint(email);
+  try {
+    await codesPerHour.consumePoint(email);
+  } catch (error) {
+    await codesPerDay.refundPoint(email);
+    throw error;
+  }
+}
+
 async function sendRateLimitedMail({ mailer, rateLimits }, mail) {
-  await rateLimits.codesPerHour.consumePoint(mail.to);
-  await rateLimits.codesPerDay.consumePoint(mail.to);
+  await consumeCodePoints(rateLimits, mail.to);
   try {
     await mailer.sendMail(mail);
   } catch (error) {
