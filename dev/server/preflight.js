@@ -12,9 +12,7 @@ export async function prepareDatabase(databaseUrl) {
   try {
     await createDatabaseIfMissing(databaseUrl);
   } catch (error) {
-    throw new Error(describeDatabaseError(error, new URL(databaseUrl)), {
-      cause: error,
-    });
+    throw new Error(describeDatabaseError(error, new URL(databaseUrl)));
   }
 }
 
@@ -39,7 +37,6 @@ export async function assertPortIsFree(host, port, settingName) {
   } catch (error) {
     throw new Error(
       `Port ${port} is unavailable (${error.code}). Stop the process that uses it, or set ${settingName} to another port.`,
-      { cause: error },
     );
   }
   await once(server.close(), 'close');

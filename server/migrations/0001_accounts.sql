@@ -1,5 +1,12 @@
 -- Up Migration
 
+-- In any other encoding, left() cuts inside a multi-byte character.
+DO $$ BEGIN
+  IF getdatabaseencoding() <> 'UTF8' THEN
+    RAISE 'The database encoding must be UTF8, but is %.', getdatabaseencoding();
+  END IF;
+END $$;
+
 CREATE TABLE accounts (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
   email text NOT NULL UNIQUE,

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, it } from 'node:test';
+import { replaceDatabaseName } from '../../dev/postgres.js';
 import {
   createAccount,
   createMember,
@@ -36,6 +37,20 @@ it('fails for an address without a member', async () => {
     code: 1,
     stderr: /^No member has the address/,
   });
+});
+
+it('prints why the database is unreachable', async () => {
+  const command = runScript(
+    'server/src/admin.js',
+    ['moderator', 'add', 'sam@example.org'],
+    {
+      DATABASE_URL: replaceDatabaseName(
+        server.settings.DATABASE_URL,
+        'lamplike_missing',
+      ),
+    },
+  );
+  await assert.rejects(command, { code: 1, stderr: /lamplike_missing/ });
 });
 
 for (const [args, expectedUsage] of [

@@ -8,9 +8,14 @@ export function waitForShutdownSignal() {
   });
 }
 
-/** Prints the error without a stack trace and exits with status 1. */
+/** Prints the error and its causes without a stack trace, and exits with status 1. */
 export function exitWithError(error) {
-  // A connection that fails on both IPv4 and IPv6 has a code and no message.
-  console.error(error.message || error.code);
+  console.error(formatError(error));
   process.exit(1);
+}
+
+function formatError({ message, code, cause }) {
+  // A connection that fails on both IPv4 and IPv6 has a code and no message.
+  const text = message || code;
+  return cause ? `${text}\nCause: ${formatError(cause)}` : text;
 }

@@ -16,17 +16,25 @@ function createUrlSchema(protocols) {
   });
 }
 
-const requiredStringSchema = z.string({ error: 'must be set' });
+// Not z.url(), which rejects the Unix socket form postgres://user@/name?host=/path.
+const databaseUrlSchema = z
+  .string({ error: 'must be set to a URL that starts with postgres://' })
+  .regex(/^postgres(ql)?:\/\//);
+
+// May include a display name, as in `Lamplike <hello@example.org>`.
+const mailboxSchema = z
+  .string({ error: 'must be set to an e-mail address' })
+  .regex(/\S@\S/);
 
 export const settingsSchema = z.object({
-  DATABASE_URL: createUrlSchema(['postgres', 'postgresql']),
+  DATABASE_URL: databaseUrlSchema,
   DATABASE_POOL_SIZE: createIntegerSchema(2, 200).default(10),
   DATABASE_TIMEOUT_SECONDS: createIntegerSchema(1, 600).default(5),
   SMTP_URL: createUrlSchema(['smtp', 'smtps']),
-  MAIL_FROM: requiredStringSchema,
-  CONTACT_EMAIL: z.string().optional(),
+  MAIL_FROM: mailboxSchema,
+  CONTACT_EMAIL: mailboxSchema.optional(),
   AI_BASE_URL: createUrlSchema(['http', 'https']),
-  AI_MODEL: requiredStringSchema,
+  AI_MODEL: z.string({ error: 'must be set' }),
   AI_API_KEY: z.string().optional(),
   AI_DELAY_MINUTES: createIntegerSchema(1, 60).default(10),
   AI_CONCURRENCY: createIntegerSchema(1, 1000).default(4),

@@ -50,6 +50,9 @@ describe('parseSettings', () => {
   }
 
   for (const [name, value] of [
+    ['DATABASE_URL', 'lamplike'],
+    ['MAIL_FROM', 'Lamplike'],
+    ['CONTACT_EMAIL', 'example.org'],
     ['AI_DELAY_MINUTES', '0'],
     ['AI_DELAY_MINUTES', '61'],
     ['AI_BASE_URL', 'model.example.org:8000'],
@@ -65,6 +68,13 @@ describe('parseSettings', () => {
       );
     });
   }
+
+  it('accepts a DATABASE_URL with a role and a Unix socket', () => {
+    const DATABASE_URL = 'postgresql://app@/lamplike?host=/run/postgresql';
+    assertProperties(parseSettings({ ...REQUIRED_SETTINGS, DATABASE_URL }), {
+      DATABASE_URL,
+    });
+  });
 
   it('does not quote an invalid value, which may hold a password', () => {
     assert.throws(

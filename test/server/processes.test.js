@@ -4,6 +4,7 @@ import { readdir } from 'node:fs/promises';
 import { request as createRequest } from 'node:http';
 import { after, before, describe, it } from 'node:test';
 import { SOCKET_CLOSE_CODES } from '@lamplike/rules';
+import { dropDatabase, replaceDatabaseName } from '../../dev/postgres.js';
 import { countParallelStatuses } from '../support/accounts.js';
 import { assertProperties, assertStatus } from '../support/assertions.js';
 import {
@@ -227,6 +228,22 @@ describe('a process that starts', () => {
       await queryDatabase(database.url, 'SELECT email FROM sign_in_codes'),
       [],
     );
+  });
+});
+
+describe('a database that is not UTF-8', () => {
+  it('ends the process with status 1 and the cause', async context => {
+    const name = `${new URL(database.url).pathname.slice(1)}_ascii`;
+    const url = replaceDatabaseName(database.url, name);
+    await queryDatabase(
+      database.url,
+      `CREATE DATABASE ${name} TEMPLATE template0 ENCODING SQL_ASCII LOCALE 'C'`,
+    );
+    context.after(() => dropDatabase(url));
+    const server = await spawnServerProcess({ DATABASE_URL: url });
+    const { exitCode, stderr } = await server.waitForExit();
+    assert.equal(exitCode, 1);
+    assert.match(stderr, /DATABASE_URL.*must be UTF8/s);
   });
 });
 

@@ -19,6 +19,10 @@ export async function applyMigrations(settings, logger) {
     advisoryLockMode: 'wait',
     singleTransaction: true,
     log: message => logger.debug(message),
+  }).catch(cause => {
+    throw new Error('Failed to migrate the database at DATABASE_URL.', {
+      cause,
+    });
   });
   for (const { name } of migrations) {
     logger.info({ migration: name }, 'Applied migration');
