@@ -5,7 +5,10 @@ import { AccessibilityInfo } from 'react-native';
 export function useAnnouncement(message) {
   useEffect(() => {
     if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
+      // Without `queue`, VoiceOver cuts off the previous message.
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, {
+        queue: true,
+      });
     }
   }, [message]);
 }

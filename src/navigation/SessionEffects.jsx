@@ -1,5 +1,6 @@
 import { useLocaleSync } from '@hooks/useLocaleSync';
 import { useNotificationAlerts } from '@hooks/useNotificationAlerts';
+import { useOfflineAnnouncement } from '@hooks/useOfflineAnnouncement';
 import { useRealtimeConnection } from '@hooks/useRealtimeConnection';
 import { useRealtimeCacheUpdates } from '@queries/realtimeEvents';
 
@@ -7,6 +8,7 @@ import { useRealtimeCacheUpdates } from '@queries/realtimeEvents';
 export function SessionEffects() {
   useLocaleSync();
   useNotificationAlerts();
+  useOfflineAnnouncement();
   useRealtimeCacheUpdates();
   useRealtimeConnection();
   return null;

@@ -26,6 +26,14 @@ export function setFieldErrors(form, error) {
   return fieldNames.length > 0;
 }
 
+/** Translates a react-hook-form `error`, whose message is an error code. */
+export function getFieldErrorMessage({ message: code }, limits, t) {
+  return t(
+    [`errors:fields.${code}`, `errors:codes.${code}`, 'errors:fields.invalid'],
+    { ...limits },
+  );
+}
+
 function getErrorFields({ code, fields = {} }) {
   const fieldName = FIELD_NAME_BY_ERROR_CODE[code];
   return fieldName ? { [fieldName]: code } : fields;

@@ -31,3 +31,4 @@ export { ErrorState } from './states/ErrorState';
 export { LoadingState } from './states/LoadingState';
 export { Notice } from './states/Notice';
 export { QueryPlaceholder } from './states/QueryPlaceholder';
+export { RetryNotice } from './states/RetryNotice';

@@ -31,7 +31,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       className={clsx(
-        'min-w-11 items-center justify-center rounded-xl py-2 active:opacity-70',
+        'min-w-11 max-w-full items-center justify-center rounded-xl py-2 active:opacity-70',
         isCompact ? 'min-h-11' : 'min-h-12',
         isDisabled && 'opacity-50',
         variantClassName,

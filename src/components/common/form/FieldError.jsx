@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAnnouncement } from '@hooks/useAnnouncement';
+import { getFieldErrorMessage } from '@utils/formErrors';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 
-/** Translates a react-hook-form `error` whose message is an error code. */
-export function FieldError({ error, limits }) {
-  const { t } = useTranslation('errors');
-  const message =
-    error &&
-    t([`fields.${error.message}`, `codes.${error.message}`, 'fields.invalid'], {
-      ...limits,
-    });
-  useAnnouncement(message);
+/** Shows a react-hook-form `error`, and announces it after the field's `label`. */
+export function FieldError({ error, limits, label }) {
+  const { t } = useTranslation();
+  const message = error && getFieldErrorMessage(error, limits, t);
+  useAnnouncement(
+    message && label ? t('labelledError', { label, message }) : message,
+  );
 
   if (!message) {
     return null;

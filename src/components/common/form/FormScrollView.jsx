@@ -6,13 +6,13 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 const KEYBOARD_OFFSET = 72;
 
 /** Scrolls the focused field above the keyboard. `className` styles the content. */
-export function FormScrollView({ className, children, ...scrollViewProps }) {
+export function FormScrollView({ className, children }) {
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_OFFSET}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      {...scrollViewProps}
     >
       <View className={clsx('grow gap-4 px-4 pb-4 pt-2', className)}>
         {children}

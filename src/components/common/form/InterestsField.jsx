@@ -2,14 +2,13 @@ import { COUNT_LIMITS, SUBJECTS } from '@lamplike/rules';
 import { clsx } from 'clsx';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { SUBJECT_ICONS } from '@constants/subjectIcons';
+import { useIsNarrow } from '@hooks/useIsNarrow';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { FieldError } from './FieldError';
 import { FieldLabel } from './FieldLabel';
-
-const THREE_COLUMN_MIN_WIDTH = 320;
 
 /** A react-hook-form field of subject tiles. Its value is an array of subjects. */
 export function InterestsField({ control, name, label }) {
@@ -57,8 +56,7 @@ export function InterestsField({ control, name, label }) {
 
 function SubjectTile({ subject, isSelected, isDisabled, onPress }) {
   const { t } = useTranslation('subjects');
-  const { width, fontScale } = useWindowDimensions();
-  const hasThreeColumns = width / fontScale >= THREE_COLUMN_MIN_WIDTH;
+  const isNarrow = useIsNarrow();
 
   return (
     <Pressable
@@ -69,7 +67,7 @@ function SubjectTile({ subject, isSelected, isDisabled, onPress }) {
       onPress={onPress}
       className={clsx(
         'grow items-center justify-center gap-1 rounded-2xl border py-3 active:opacity-70',
-        hasThreeColumns ? 'basis-[30%]' : 'min-w-[45%] px-2',
+        isNarrow ? 'min-w-[45%] px-2' : 'basis-[30%]',
         isSelected ? 'border-action bg-action-soft' : 'border-line bg-card',
         isDisabled && 'opacity-50',
       )}

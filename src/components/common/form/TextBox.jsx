@@ -24,9 +24,7 @@ export function TextBox({
 }) {
   const colors = useThemeColors();
   const [isFocused, setIsFocused] = useState(false);
-  const validBorderClassName = isFocused
-    ? 'border-action'
-    : 'border-line-strong';
+  const validBorderClassName = isFocused ? 'border-action' : 'border-muted/75';
 
   function handleFocus(event) {
     setIsFocused(true);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePullToRefresh } from '@hooks/usePullToRefresh';
 import { ErrorState } from '../states/ErrorState';
 import { LoadingState } from '../states/LoadingState';
+import { QueryPlaceholder } from '../states/QueryPlaceholder';
 
 // By default FlashList would keep newly prepended items above the viewport.
 const SCROLL_ANCHORING = { disabled: true };
@@ -28,7 +29,7 @@ export function PaginatedList({ list, emptyState, ...listProps }) {
       keyExtractor={getItemId}
       ItemSeparatorComponent={ItemSeparator}
       ListEmptyComponent={
-        <ListPlaceholder query={query} emptyState={emptyState} />
+        query.data ? emptyState : <QueryPlaceholder query={query} />
       }
       ListFooterComponent={<ListFooter query={query} />}
       onEndReached={loadNextPage}
@@ -41,16 +42,6 @@ export function PaginatedList({ list, emptyState, ...listProps }) {
       {...listProps}
     />
   );
-}
-
-function ListPlaceholder({ query, emptyState }) {
-  if (query.isPending) {
-    return <LoadingState />;
-  }
-  if (query.isLoadingError) {
-    return <ErrorState error={query.error} onRetry={query.refetch} />;
-  }
-  return emptyState;
 }
 
 function ListFooter({ query }) {

@@ -1,34 +1,42 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsNarrow } from '@hooks/useIsNarrow';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../display/Text';
+import { HeaderBar } from './HeaderBar';
 
 /** `isModal` replaces the back arrow with a close chevron. */
 export function StackHeader({ title, actions, isModal = false }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
 
   return (
-    <View className="min-h-14 flex-row items-center gap-1 py-1 pl-1.5 pr-3">
+    <HeaderBar
+      actions={actions}
+      className={clsx(
+        'py-1 pl-1.5 pr-3',
+        isNarrow ? 'min-h-[72px]' : 'min-h-14',
+      )}
+    >
       <IconButton
         icon={isModal ? 'chevron-down' : 'arrow-left'}
         label={t(isModal ? 'close' : 'back')}
         onPress={() => navigation.goBack()}
       />
-      <View className="flex-1">
+      <View className={clsx('grow', isNarrow ? 'basis-28' : 'basis-20')}>
         {Boolean(title) && (
           <Text
             role="heading"
             variant="heading"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.5}
+            numberOfLines={isNarrow ? 2 : 1}
           >
             {title}
           </Text>
         )}
       </View>
-      {actions}
-    </View>
+    </HeaderBar>
   );
 }

@@ -1,5 +1,4 @@
 import { createContext, useCallback, useContext, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { Row } from '../layout/Row';
 import { BottomSheet } from './BottomSheet';
 
@@ -9,7 +8,6 @@ export function ActionMenuProvider({ children }) {
   const [menu, setMenu] = useState({ isVisible: false, actions: [] });
 
   const showActionMenu = useCallback(({ title, actions }) => {
-    Keyboard.dismiss();
     setMenu({ isVisible: true, title, actions });
   }, []);
 

@@ -1,59 +1,55 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../display/Text';
+import { Modal } from './Modal';
 
 /** `children` render in a portal, outside the navigation and form contexts. */
 export function BottomSheet({ isVisible, title, onDismiss, children }) {
   const { t } = useTranslation();
+  const titleRef = useRef(null);
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState(state =>
-    state.isVisible ? state.height : 0,
-  );
+  const padding = {
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: insets.bottom,
+  };
 
   return (
-    <Portal>
-      <Modal
-        visible={isVisible}
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel={t('dismiss')}
-        style={styles.wrapper}
-        contentContainerStyle={styles.content}
+    <Modal
+      isVisible={isVisible}
+      titleRef={titleRef}
+      onDismiss={onDismiss}
+      style={styles.wrapper}
+      contentContainerStyle={styles.content}
+    >
+      <View
+        role="dialog"
+        aria-label={title}
+        className="shrink rounded-t-3xl bg-card"
+        style={padding}
       >
-        <View
-          role="dialog"
-          aria-label={title}
-          className="shrink rounded-t-3xl bg-card"
-          style={{ paddingBottom: Math.max(insets.bottom, keyboardHeight) }}
-        >
-          <View className="flex-row items-center pl-4 pr-2 pt-2">
-            <Text
-              role="heading"
-              variant="heading"
-              numberOfLines={2}
-              className="flex-1"
-            >
-              {title}
-            </Text>
-            <IconButton
-              icon="close"
-              label={t('close')}
-              color="muted"
-              onPress={onDismiss}
-            />
-          </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="pb-3"
+        <View className="flex-row items-center pl-4 pr-2 pt-2">
+          <Text
+            ref={titleRef}
+            role="heading"
+            variant="heading"
+            className="flex-1"
           >
-            {children}
-          </ScrollView>
+            {title}
+          </Text>
+          <IconButton
+            icon="close"
+            label={t('close')}
+            color="muted"
+            onPress={onDismiss}
+          />
         </View>
-      </Modal>
-    </Portal>
+        <ScrollView contentContainerClassName="pb-3">{children}</ScrollView>
+      </View>
+    </Modal>
   );
 }
 

@@ -1,5 +1,4 @@
 import { createContext, useCallback, useContext, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { ConfirmDialog } from './ConfirmDialog';
 
 const ConfirmContext = createContext(null);
@@ -8,7 +7,6 @@ export function ConfirmProvider({ children }) {
   const [request, setRequest] = useState(null);
 
   const requestConfirmation = useCallback(dialogProps => {
-    Keyboard.dismiss();
     // A new key mounts a new portal, above any sheet that is already open.
     return new Promise(resolve =>
       setRequest(previous => ({

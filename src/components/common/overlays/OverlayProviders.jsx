@@ -3,6 +3,7 @@ import { PAPER_THEMES } from '@constants/libraryThemes';
 import { useThemeName } from '@hooks/useThemeColors';
 import { ActionMenuProvider } from './ActionMenuProvider';
 import { ConfirmProvider } from './ConfirmProvider';
+import { ModalBackground } from './ModalBackground';
 import { ToastProvider } from './ToastProvider';
 
 /** ToastProvider is outermost so that toasts draw above Paper's portals. */
@@ -11,9 +12,11 @@ export function OverlayProviders({ children }) {
   return (
     <ToastProvider>
       <PaperProvider theme={PAPER_THEMES[themeName]}>
-        <ConfirmProvider>
-          <ActionMenuProvider>{children}</ActionMenuProvider>
-        </ConfirmProvider>
+        <ModalBackground>
+          <ConfirmProvider>
+            <ActionMenuProvider>{children}</ActionMenuProvider>
+          </ConfirmProvider>
+        </ModalBackground>
       </PaperProvider>
     </ToastProvider>
   );

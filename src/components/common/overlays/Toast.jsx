@@ -21,7 +21,7 @@ const ICON_PROPS_BY_TONE = {
 
 export function Toast({ message, tone = 'info', action, onDismiss }) {
   const { t } = useTranslation();
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   const durationMs = action ? DURATION_WITH_ACTION_MS : DURATION_MS;
   useAnnouncement(message);
 
@@ -38,7 +38,7 @@ export function Toast({ message, tone = 'info', action, onDismiss }) {
   return (
     <Animated.View
       entering={FadeInUp.duration(180)}
-      style={[styles.container, { top }]}
+      style={[styles.container, { top, left, right }]}
     >
       <View
         className="flex-row items-center gap-2.5 rounded-2xl border border-line-strong bg-card py-1 pl-3.5 pr-1"
@@ -76,6 +76,6 @@ export function Toast({ message, tone = 'info', action, onDismiss }) {
 
 const styles = StyleSheet.create({
   // The top margin keeps the header's buttons reachable.
-  container: { position: 'absolute', left: 12, right: 12, marginTop: 62 },
+  container: { position: 'absolute', marginHorizontal: 12, marginTop: 62 },
   shadow: { boxShadow: '0 6px 20px rgba(3, 7, 18, 0.2)' },
 });

@@ -10,11 +10,11 @@ export function EmptyState({ icon = 'lamp', title, message, action }) {
       <View className="mb-2 h-20 w-20 items-center justify-center rounded-full bg-action-soft">
         <Icon name={icon} size={40} color="action" />
       </View>
-      <Text variant="title" className="text-center">
+      <Text variant="title" className="max-w-full text-center">
         {title}
       </Text>
       {message && (
-        <Text color="muted" className="text-center">
+        <Text color="muted" className="max-w-full text-center">
           {message}
         </Text>
       )}

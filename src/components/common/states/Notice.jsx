@@ -11,8 +11,10 @@ export function Notice({
   className,
 }) {
   const { className: toneClassName, color } = TONES[tone];
+  // Without `accessible`, view flattening moves the text out of the live region.
   return (
     <View
+      accessible
       role="status"
       aria-live="polite"
       className={clsx(
