@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '@services/ServicesProvider';
 import { ME_QUERY_KEY } from './me';
 import { MEMBER_QUESTIONS_QUERY_KEY } from './questions';
-import { setThreadQuestion } from './thread';
+import { setThreadQuestion } from './thread/threadCache';
 
 /** Returns the `createPost` and `updatePost` options of useSubmitDraft. */
 export function useQuestionMutations() {

@@ -1,4 +1,8 @@
-import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  CancelledError,
+  useInfiniteQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useServices } from '@services/ServicesProvider';
 
@@ -10,14 +14,15 @@ export function useCursorList({ queryKey, path, params, ...queryOptions }) {
   const { api } = useServices();
   const queryClient = useQueryClient();
 
-  const query = useInfiniteQuery({
+  const options = {
     queryKey,
     queryFn: ({ pageParam, signal }) =>
       api.get(path, { params: { ...params, cursor: pageParam }, signal }),
     initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
     ...queryOptions,
-  });
+  };
+  const query = useInfiniteQuery(options);
   const items = useMemo(
     () => query.data?.pages.flatMap(page => page.items) ?? [],
     [query.data],
@@ -25,12 +30,14 @@ export function useCursorList({ queryKey, path, params, ...queryOptions }) {
 
   // query.refetch() would request every loaded page, one after another.
   async function refreshList() {
-    const firstPage = await api.get(path, { params });
     await queryClient.cancelQueries({ queryKey, exact: true });
-    queryClient.setQueryData(queryKey, {
-      pages: [firstPage],
-      pageParams: [null],
-    });
+    try {
+      await queryClient.infiniteQuery({ ...options, pages: 1, staleTime: 0 });
+    } catch (error) {
+      if (!(error instanceof CancelledError)) {
+        throw error;
+      }
+    }
   }
 
   return { query, items, refreshList };

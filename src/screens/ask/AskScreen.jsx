@@ -9,6 +9,7 @@ import { AiNotice } from './AiNotice';
 import { QuestionFields } from './QuestionFields';
 import { questionFormSchema } from './questionFormSchema';
 import { SimilarQuestions } from './SimilarQuestions';
+import { useSuggestedTitle } from './useSuggestedTitle';
 
 const EMPTY_VALUES = {
   title: '',
@@ -30,6 +31,7 @@ export function AskScreen({ navigation }) {
     ...useQuestionMutations(),
     onSubmitted: openQuestion,
   });
+  useSuggestedTitle(draft);
 
   function openQuestion({ id: questionId }) {
     // Going back from the thread leads to the Feed instead of an empty form.

@@ -1,4 +1,5 @@
 import { canEditQuestion } from '@lamplike/rules';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -12,14 +13,17 @@ import { createAttachedPhotos } from '@hooks/drafts/useDraftPhotos';
 import { useSubmitDraft } from '@hooks/drafts/useSubmitDraft';
 import { useServerNow } from '@hooks/useServerNow';
 import { useQuestionMutations } from '@queries/questionMutations';
-import { useThread } from '@queries/thread';
+import { useThread } from '@queries/thread/useThread';
 import { QuestionFields } from './QuestionFields';
 import { questionFormSchema } from './questionFormSchema';
 
 /** Opens from the question's thread, so the question is already cached. */
 export function EditQuestionScreen({ route, navigation }) {
   const { t } = useTranslation('ask');
-  const { question } = useThread(route.params.questionId).data;
+  const { data: thread } = useThread(route.params.questionId);
+  // A snapshot, because `thread` becomes null if the question is deleted.
+  const [question] = useState(() => thread.question);
+  const now = useServerNow();
   const draft = useDraftForm({
     draftName: `question-edit/${question.id}`,
     schema: questionFormSchema,
@@ -30,7 +34,7 @@ export function EditQuestionScreen({ route, navigation }) {
     postId: question.id,
     onSubmitted: () => navigation.goBack(),
   });
-  const isEditable = canEditQuestion(question, useServerNow());
+  const isEditable = thread !== null && canEditQuestion(thread.question, now);
 
   return (
     <StackScreen

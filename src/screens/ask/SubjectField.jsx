@@ -51,8 +51,8 @@ export function SubjectField({ control }) {
           renderPill(subject),
         )}
         <Pill
-          label={`+${SUBJECTS.length - SHORTCUT_COUNT}`}
-          aria-label={t('subject.more')}
+          label={t('subject.more')}
+          aria-label={t('subject.moreLabel')}
           onPress={openSheet}
         />
       </View>

@@ -20,7 +20,8 @@ export function FeedEmptyState({ criteria, onClearFilters }) {
   const stateName = getEmptyStateName(criteria, interests);
   const { icon, actionName } = EMPTY_STATES[stateName];
   const actionHandlers = {
-    ask: () => navigation.navigate('Ask'),
+    ask: () =>
+      navigation.navigate('Ask', { suggestedTitle: criteria.searchQuery }),
     chooseSubjects: () => navigation.navigate('EditProfile'),
     showAll: onClearFilters,
     searchAll: onClearFilters,

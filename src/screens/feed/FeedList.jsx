@@ -1,11 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRecyclingState } from '@shopify/flash-list';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice, PaginatedList } from '@components/common';
-import { BlockedPostLine } from '@components/member/BlockedPostLine';
+import { PaginatedList, RetryNotice } from '@components/common';
+import { CollapseIfBlocked } from '@components/member/CollapseIfBlocked';
 import { QuestionCard } from '@components/question/QuestionCard';
-import { useIsBlocked } from '@hooks/useIsBlocked';
 import { useIsOnline } from '@hooks/useIsOnline';
 import { useFeed } from '@queries/questions';
 import { FeedEmptyState } from './FeedEmptyState';
@@ -22,11 +20,9 @@ export function FeedList({ criteria, onSubjectPress, onClearFilters }) {
   return (
     <>
       {isOnline && list.query.isRefetchError && !list.query.isFetching && (
-        <Notice
-          tone="neutral"
-          icon="cloud-off-outline"
+        <RetryNotice
           message={t('refreshFailed')}
-          className="mx-4 my-1"
+          onRetry={() => list.query.refetch()}
         />
       )}
       <PaginatedList
@@ -34,7 +30,9 @@ export function FeedList({ criteria, onSubjectPress, onClearFilters }) {
         list={list}
         onScroll={handleScroll}
         renderItem={({ item }) => (
-          <FeedItem question={item} onSubjectPress={onSubjectPress} />
+          <CollapseIfBlocked post={item}>
+            <QuestionCard question={item} onSubjectPress={onSubjectPress} />
+          </CollapseIfBlocked>
         )}
         emptyState={
           <FeedEmptyState criteria={criteria} onClearFilters={onClearFilters} />
@@ -42,14 +40,4 @@ export function FeedList({ criteria, onSubjectPress, onClearFilters }) {
       />
     </>
   );
-}
-
-function FeedItem({ question, onSubjectPress }) {
-  const isBlocked = useIsBlocked(question.author);
-  const [isExpanded, setIsExpanded] = useRecyclingState(false, [question.id]);
-
-  if (isBlocked && !isExpanded) {
-    return <BlockedPostLine onShow={() => setIsExpanded(true)} />;
-  }
-  return <QuestionCard question={question} onSubjectPress={onSubjectPress} />;
 }

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { IconButton, TabScreen, TextBox } from '@components/common';
+import { IconButton, TabScreen } from '@components/common';
 import { useSearchQuery } from '@hooks/useSearchQuery';
 import { FeedFilters } from './FeedFilters';
 import { FeedList } from './FeedList';
 import { NotificationsButton } from './NotificationsButton';
+import { SearchField } from './SearchField';
 
 const DEFAULT_FILTERS = { filter: 'all', subject: null };
 
@@ -41,20 +41,11 @@ function Feed() {
       }
     >
       {isSearchOpen && (
-        <View className="px-4 pb-1.5">
-          <TextBox
-            autoFocus
-            role="searchbox"
-            icon="magnify"
-            aria-label={t('search.label')}
-            placeholder={t('search.label')}
-            value={searchText}
-            onChangeText={setSearchText}
-            autoCapitalize="none"
-            clearButtonMode="always"
-            enterKeyHint="search"
-          />
-        </View>
+        <SearchField
+          value={searchText}
+          onChangeText={setSearchText}
+          onClose={toggleSearch}
+        />
       )}
       <FeedFilters {...filters} onChange={setFilters} />
       <FeedList

@@ -5,8 +5,9 @@ import { addResumeListener } from '@queries/client/deviceState';
 const MAX_TOP_OFFSET = 100;
 
 /**
- * Refreshes `list` when its screen, the app or the network returns, unless it is
- * scrolled: new items would move what is being read. Returns its onScroll handler.
+ * Refreshes `list` when its tab is pressed or its screen, the app or the network
+ * returns, unless it is scrolled: new items would move what is being read.
+ * Returns its onScroll handler.
  */
 export function useRefreshAtTop(list) {
   const navigation = useNavigation();
@@ -14,13 +15,22 @@ export function useRefreshAtTop(list) {
 
   const refreshIfAtTop = useEffectEvent(() => {
     if (scrollOffsetRef.current <= MAX_TOP_OFFSET && !list.query.isFetching) {
-      // Nobody asked for this refresh, so a failure just leaves the cached items.
+      // A failure shows through `list.query.isRefetchError`.
       list.refreshList().catch(() => {});
     }
   });
 
   useEffect(
     () => navigation.addListener('focus', () => refreshIfAtTop()),
+    [navigation],
+  );
+  useEffect(
+    () =>
+      navigation.addListener('tabPress', () => {
+        if (navigation.isFocused()) {
+          refreshIfAtTop();
+        }
+      }),
     [navigation],
   );
   useEffect(() => addResumeListener(() => refreshIfAtTop()), []);

@@ -31,14 +31,34 @@ test('pull to refresh shows a new question', async () => {
   expect(screen.getByText(NEW_QUESTION.title)).toBeOnTheScreen();
 });
 
-test('a refresh that times out keeps the questions and offers Retry', async () => {
+test('a refresh that times out keeps the questions and shows a toast', async () => {
   const app = await renderFeed([OLD_QUESTION]);
 
   await pullToRefresh();
   await app.failRequest(FEED_REQUEST, 'ETIMEDOUT');
 
   expect(screen.getByText(OLD_QUESTION.title)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Retry')).toBeOnTheScreen();
+  expect(screen.getByRole('alert')).toHaveTextContent(/taking too long/);
+});
+
+test('a failed automatic refresh shows a banner whose Retry refreshes', async () => {
+  const app = await renderFeed([OLD_QUESTION]);
+  await pressLabel('Ask');
+  await pressLabel('Feed');
+  await app.failRequest(FEED_REQUEST, 'ETIMEDOUT');
+
+  await pressLabel('Retry');
+  await app.sendResponse(FEED_REQUEST, buildPage([NEW_QUESTION]));
+
+  expect(screen.getByText(NEW_QUESTION.title)).toBeOnTheScreen();
+});
+
+test('pressing the focused Feed tab refreshes', async () => {
+  const app = await renderFeed([OLD_QUESTION]);
+
+  await pressLabel('Feed');
+
+  expect(app.getPendingRequests(FEED_REQUEST)).toHaveLength(1);
 });
 
 test.each([
