@@ -15,7 +15,10 @@ const ES_MODULE_PACKAGES = [
 module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/src', '<rootDir>/test/app', '<rootDir>/dev/app'],
-  testTimeout: 60000,
+  // From a cold cache, each extra worker would transform React Native again.
+  maxWorkers: 1,
+  // Includes that transform, since React Native loads its modules on first use.
+  testTimeout: 180_000,
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
