@@ -1,3 +1,4 @@
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Icon, Text, useConfirm } from '@components/common';
@@ -6,6 +7,7 @@ import { Button, Icon, Text, useConfirm } from '@components/common';
 export function DraftStatus({ draft, onDiscarded }) {
   const { t } = useTranslation('ask');
   const requestConfirmation = useConfirm();
+  const { isSubmitting } = useFormState({ control: draft.form.control });
 
   async function confirmDiscard() {
     const isConfirmed = await requestConfirmation({
@@ -46,6 +48,8 @@ export function DraftStatus({ draft, onDiscarded }) {
         aria-label={t('draft.discardLabel')}
         variant="text"
         isCompact
+        // A discard cannot recall a submission that has started.
+        isDisabled={isSubmitting}
         className="-mr-2"
         onPress={confirmDiscard}
       />

@@ -59,6 +59,7 @@ function UploadProgress({ label, progress }) {
   );
 }
 
+/** Leaves the photo visible: a draft written offline keeps this state for long. */
 function RetryButton({ label, onPress }) {
   const { t } = useTranslation();
   return (
@@ -66,12 +67,14 @@ function RetryButton({ label, onPress }) {
       role="button"
       aria-label={label}
       onPress={onPress}
-      className="absolute inset-0 items-center justify-center bg-danger-soft/90 active:opacity-70"
+      className="absolute inset-0 justify-end active:opacity-70"
     >
-      <Icon name="refresh" size={24} color="danger" />
-      <Text variant="captionBold" color="danger" maxFontSizeMultiplier={1.4}>
-        {t('retry')}
-      </Text>
+      <View className="flex-row flex-wrap items-center justify-center gap-x-1 bg-action-soft py-1">
+        <Icon name="cloud-upload-outline" size={16} color="action" />
+        <Text variant="captionBold" color="action" maxFontSizeMultiplier={1.4}>
+          {t('retry')}
+        </Text>
+      </View>
     </Pressable>
   );
 }

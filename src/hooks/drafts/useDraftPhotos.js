@@ -54,11 +54,11 @@ export function useDraftPhotos(form) {
     }
   }
 
-  /** Uploads each photo that has no URL. Resolves to the URLs of all photos. */
+  /** Uploads each photo that has no URL. Resolves to all the photos. */
   async function uploadPhotos() {
     const fileNames = getPendingFileNames();
     if (fileNames.length === 0) {
-      return getPhotos().map(photo => photo.url);
+      return getPhotos();
     }
     await Promise.all(fileNames.map(finishUpload));
     // A photo can be added while the others upload.

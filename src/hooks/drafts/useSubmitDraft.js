@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { setFieldErrors } from '@utils/formErrors';
+import { getPhotoId } from './useDraftPhotos';
 import { useSubmitFeedback } from './useSubmitFeedback';
 
 /**
@@ -21,10 +22,12 @@ export function useSubmitDraft(
   const [isSubmitting, setIsSubmitting] = useState(false);
 
   async function sendValues(values, targetPostId) {
-    const content = { ...values, photoUrls: await photos.uploadPhotos() };
-    return targetPostId
-      ? updatePost(targetPostId, content)
-      : createPost(content, draft.getIdempotencyKey());
+    const sentPhotos = await photos.uploadPhotos();
+    const content = { ...values, photoUrls: sentPhotos.map(({ url }) => url) };
+    const post = targetPostId
+      ? await updatePost(targetPostId, content)
+      : await createPost(content, draft.getIdempotencyKey());
+    return { post, sentPhotos };
   }
 
   async function sendWithPhotoRetry(values, targetPostId) {
@@ -43,12 +46,12 @@ export function useSubmitDraft(
   async function submitValues(values, targetPostId) {
     Keyboard.dismiss();
     setIsSubmitting(true);
-    const submittedText = serializeText(form.getValues());
-    const post = await sendWithPhotoRetry(values, targetPostId);
+    const sentText = serializeText(form.getValues());
+    const { post, sentPhotos } = await sendWithPhotoRetry(values, targetPostId);
     const latestValues = await draft.loadLatestValues();
     const hasLaterChanges =
-      serializeText(latestValues) !== submittedText ||
-      form.getValues('photos').some(({ url }) => !post.photoUrls.includes(url));
+      serializeText(latestValues) !== sentText ||
+      serializePhotos(latestValues.photos) !== serializePhotos(sentPhotos);
     if (!hasLaterChanges) {
       await draft.clearDraft();
     }
@@ -99,4 +102,8 @@ export function useSubmitDraft(
 
 function serializeText(values) {
   return JSON.stringify({ ...values, photos: undefined });
+}
+
+function serializePhotos(photos) {
+  return JSON.stringify(photos.map(getPhotoId));
 }

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gallery } from 'react-native-zoom-toolkit';
-import { EmptyState, IconButton, StackScreen, Text } from '@components/common';
+import { IconButton, RetryNotice, StackScreen, Text } from '@components/common';
 import { ViewerPhoto } from './ViewerPhoto';
 
 const MAX_SCALE = 5;
@@ -35,6 +35,7 @@ export function PhotoViewerScreen({ route }) {
         photoUrl={photoUrl}
         label={getLabel(index)}
         viewportSize={viewportSize}
+        hasFailed={failedUrls.includes(photoUrl)}
         onError={() => setFailedUrls(urls => [...urls, photoUrl])}
       />
     );
@@ -56,12 +57,8 @@ export function PhotoViewerScreen({ route }) {
           />
         )}
         {failedUrls.includes(photoUrls[activeIndex]) && (
-          <View className="absolute inset-0 bg-page">
-            <EmptyState
-              icon="image-off-outline"
-              title={t('viewer.failed')}
-              action={{ label: t('common:retry'), onPress: reloadPhotos }}
-            />
+          <View className="absolute inset-x-0 bottom-0 bg-page">
+            <RetryNotice message={t('viewer.failed')} onRetry={reloadPhotos} />
           </View>
         )}
       </View>

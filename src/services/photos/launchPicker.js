@@ -25,6 +25,10 @@ export async function launchPicker({ source, maxCount }) {
       errorMessage,
     );
   }
+  // An iCloud photo that cannot be downloaded has a `uri` but no file.
+  if (assets.some(asset => !asset.fileSize)) {
+    throw new PhotoPickerError('picker_failed', 'An asset has no fileSize');
+  }
   // The document picker of older Android versions ignores selectionLimit.
   return assets.slice(0, maxCount);
 }

@@ -14,7 +14,7 @@ jest.mock('react-native-blob-util', () => ({
   fs: { dirs: {}, mv: jest.fn(), unlink: jest.fn() },
 }));
 
-const ASSET = { uri: 'file:///tmp/a%20b.jpg', type: 'image/jpg' };
+const ASSET = { uri: 'file:///tmp/a%20b.jpg', type: 'image/jpg', fileSize: 1 };
 
 function pickPhotos(source, maxCount = 3) {
   return phonePhotoService.pickPhotos({ source, maxCount });
@@ -70,6 +70,17 @@ describe('pickPhotos', () => {
     launchImageLibrary.mockResolvedValue({ assets: [ASSET, ASSET, ASSET] });
 
     expect(await pickPhotos('gallery', 2)).toHaveLength(2);
+  });
+
+  test('leaves no copy behind if an asset has no file', async () => {
+    launchImageLibrary.mockResolvedValue({
+      assets: [ASSET, { ...ASSET, fileSize: undefined }],
+    });
+
+    await expect(pickPhotos('gallery')).rejects.toMatchObject({
+      code: 'picker_failed',
+    });
+    expect(BlobUtil.fs.mv).not.toHaveBeenCalled();
   });
 
   test('returns no photos after a cancel', async () => {

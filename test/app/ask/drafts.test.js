@@ -63,6 +63,14 @@ test('a cancelled discard keeps the draft', async () => {
   expect(await listDraftKeys(ASKER.id)).toHaveLength(1);
 });
 
+test('a draft cannot be discarded while it is being posted', async () => {
+  await renderFilledAsk();
+
+  await pressLabel('Post');
+
+  expect(screen.getByLabelText('Discard draft')).toBeDisabled();
+});
+
 test('a failed write is shown', async () => {
   await renderFilledAsk();
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk is full'));

@@ -5,6 +5,7 @@ import {
   buildUploadResponse,
   POST_REQUEST,
   pressLabel,
+  QUESTION,
   renderFilledAsk,
   restartAsk,
 } from './renderAsk';
@@ -82,6 +83,21 @@ test('removing a stalled photo lets the waiting post continue', async () => {
   expect(app.getPendingRequests(POST_REQUEST)).toMatchObject([
     { body: { photoUrls: [] } },
   ]);
+});
+
+test('a photo removed after the post was sent counts as a later change', async () => {
+  const app = await renderFilledAsk();
+  await pressLabel('Gallery');
+  await pressLabel('Post');
+  await pressLabel('Remove photo 1');
+
+  await app.sendResponse(
+    POST_REQUEST,
+    { ...QUESTION, photoUrls: ['/photos/a.jpg'] },
+    201,
+  );
+
+  expect(screen.getByText(/What you changed meanwhile/)).toBeOnTheScreen();
 });
 
 test('an unavailable photo is uploaded again, once', async () => {
