@@ -9,7 +9,7 @@ import {
   LitAnswersScreen,
   MyAnswersScreen,
   MyQuestionsScreen,
-} from '@screens/profile/ShelfScreens';
+} from '@screens/profile/PostListScreens';
 import { BlockedMembersScreen } from '@screens/settings/BlockedMembersScreen';
 import { DeleteAccountScreen } from '@screens/settings/DeleteAccountScreen';
 import { EditProfileScreen } from '@screens/settings/EditProfileScreen';

@@ -16,15 +16,13 @@ export function useFollow(question, onError) {
     );
   }
 
-  const { mutate, pendingVariables } = useToggleMutation({
+  const { state, toggleState } = useToggleMutation({
     mutationKey: ['follow', question.id],
+    confirmedState: question,
+    invertState: ({ following }) => ({ following: !following }),
     sendRequest,
     onError,
   });
-  const { following } = pendingVariables ?? question;
 
-  return {
-    isFollowing: following,
-    toggleFollow: () => mutate({ following: !following }),
-  };
+  return { isFollowing: state.following, toggleFollow: toggleState };
 }

@@ -27,20 +27,25 @@ export function useLamp(reply, onError) {
     }
   }
 
-  const { mutate, pendingVariables } = useToggleMutation({
+  const { state, toggleState } = useToggleMutation({
     mutationKey: ['lamp', reply.id],
+    confirmedState: reply,
+    invertState: invertLamp,
     sendRequest,
     onError,
   });
-  // A tap carries its own count, because its event can precede its response.
-  const { lit, lampCount, unlightUntil } = pendingVariables ?? reply;
+  const { lit, lampCount, unlightUntil } = state;
 
   return {
     isLit: lit,
     lampCount,
     canToggle: () =>
       !unlightUntil || api.getServerNow() <= Date.parse(unlightUntil),
-    toggleLamp: () =>
-      mutate({ lit: !lit, lampCount: lit ? lampCount - 1 : lampCount + 1 }),
+    toggleLamp: toggleState,
   };
+}
+
+// A tap carries its own count, because its event can precede its response.
+function invertLamp({ lit, lampCount }) {
+  return { lit: !lit, lampCount: lit ? lampCount - 1 : lampCount + 1 };
 }

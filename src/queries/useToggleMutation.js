@@ -5,33 +5,48 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 
+const getRequestedState = mutation => mutation.state.variables;
+
 /**
  * Sends a toggle's requests one at a time, and skips a tap that a later one has
- * replaced. `pendingVariables` are those of the last tap, until it settles, so
- * showing them is the optimistic update and the cache needs no rollback.
+ * replaced. `state` is the last tap's until that settles, and `confirmedState`
+ * afterwards, so the cache needs no optimistic update or rollback.
  */
-export function useToggleMutation({ mutationKey, sendRequest, onError }) {
+export function useToggleMutation({
+  mutationKey,
+  confirmedState,
+  invertState,
+  sendRequest,
+  onError,
+}) {
   const queryClient = useQueryClient();
-  const isLastTap = () => queryClient.isMutating({ mutationKey }) === 1;
+  const filters = { mutationKey, status: 'pending' };
+  const isLastTap = () => queryClient.isMutating(filters) === 1;
 
   const { mutate } = useMutation({
     mutationKey,
     scope: { id: hashKey(mutationKey) },
-    async mutationFn(variables) {
+    async mutationFn(requestedState) {
       if (isLastTap()) {
-        await sendRequest(variables);
+        await sendRequest(requestedState);
       }
     },
-    onError(error, variables) {
+    onError(error, requestedState) {
       if (isLastTap()) {
-        onError(error, () => mutate(variables));
+        onError(error, () => mutate(requestedState));
       }
     },
   });
-  const pendingTaps = useMutationState({
-    filters: { mutationKey, status: 'pending' },
-    select: mutation => mutation.state.variables,
+  const requestedStates = useMutationState({
+    filters,
+    select: getRequestedState,
   });
 
-  return { mutate, pendingVariables: pendingTaps.at(-1) };
+  function toggleState() {
+    // Not `requestedStates`: a second tap can precede the first one's render.
+    const lastTap = queryClient.getMutationCache().findAll(filters).at(-1);
+    mutate(invertState(lastTap ? getRequestedState(lastTap) : confirmedState));
+  }
+
+  return { state: requestedStates.at(-1) ?? confirmedState, toggleState };
 }

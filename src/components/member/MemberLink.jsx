@@ -3,6 +3,7 @@ import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Avatar, Badge, Text } from '@components/common';
+import { useIsNarrow } from '@hooks/useIsNarrow';
 import { getMemberName } from '@utils/getMemberName';
 
 /**
@@ -12,19 +13,20 @@ import { getMemberName } from '@utils/getMemberName';
 export function MemberLink({ member, isAsker = false, detail, className }) {
   const { t } = useTranslation('thread');
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const { id: memberId, title, isGuide } = member;
 
   return (
     <Pressable
       role={memberId ? 'link' : undefined}
       disabled={!memberId}
-      onPress={() => navigation.push('MemberProfile', { memberId })}
+      onPress={() => navigation.navigate('MemberProfile', { memberId })}
       className={clsx(
         'min-h-11 flex-row items-center gap-2.5 active:opacity-70',
         className,
       )}
     >
-      <Avatar member={member} />
+      {!isNarrow && <Avatar member={member} />}
       <View className="shrink">
         <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
           <Text

@@ -2,14 +2,11 @@ import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Icon, Text } from '@components/common';
-
-// Below this, a column is too narrow for a word such as "photosynthesis".
-const TWO_COLUMN_MIN_WIDTH = 340;
+import { canFitColumns } from './canFitColumns';
 
 export function AnalogyPairs({ pairs, className }) {
   const { t } = useTranslation('thread');
-  const { width, fontScale } = useWindowDimensions();
-  const hasColumns = width / fontScale >= TWO_COLUMN_MIN_WIDTH;
+  const hasColumns = canFitColumns(pairs, useWindowDimensions());
 
   return (
     <View className={clsx('rounded-xl px-3 pb-1 pt-2.5', className)}>

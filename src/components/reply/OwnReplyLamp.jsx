@@ -1,10 +1,13 @@
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon, Text } from '@components/common';
+import { useIsNarrow } from '@hooks/useIsNarrow';
 
 /** The disabled lamp button on the viewer's own reply, with the reason. */
 export function OwnReplyLamp({ lampCount }) {
   const { t } = useTranslation('thread');
+  const isNarrow = useIsNarrow();
   const hasLamps = lampCount > 0;
 
   return (
@@ -13,7 +16,10 @@ export function OwnReplyLamp({ lampCount }) {
       role="switch"
       aria-checked={false}
       aria-label={t('lamp.ownLabel', { count: lampCount })}
-      className="min-h-11 flex-1 flex-row items-center gap-2"
+      className={clsx(
+        'min-h-11 flex-row items-center gap-2',
+        isNarrow ? 'w-full' : 'flex-1',
+      )}
     >
       <View className="min-h-10 flex-row items-center gap-1 rounded-full bg-page pl-3 pr-4">
         <Icon

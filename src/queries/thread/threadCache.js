@@ -73,7 +73,10 @@ export async function refreshThread(queryClient, questionId) {
   );
 }
 
-/** Reads a thread as far as its last cached reply and `throughReplyId`. */
+/**
+ * Reads a thread as far as its last cached reply and `throughReplyId`. Resolves to
+ * null after a 404, because a failed query would keep the removed text cached.
+ */
 export async function fetchThread(
   { api, queryClient },
   questionId,
@@ -96,10 +99,11 @@ export async function fetchThread(
     syncListedQuestion(queryClient, thread.question);
     return thread;
   } catch (error) {
-    if (error.code === 'not_found') {
-      removeListedQuestion(queryClient, questionId);
+    if (error.code !== 'not_found') {
+      throw error;
     }
-    throw error;
+    removeListedQuestion(queryClient, questionId);
+    return null;
   } finally {
     activeFetches.delete(activeFetch);
   }

@@ -20,6 +20,17 @@ export function findReply(thread, replyId) {
   return thread?.replies.find(reply => reply.id === replyId);
 }
 
+/** Whether `replyId` is known to be deleted or hidden, as opposed to not loaded yet. */
+export function isReplyGone(thread, replyId) {
+  const reply = findReply(thread, replyId);
+  if (reply) {
+    return reply.status !== 'visible';
+  }
+  return (
+    !thread?.nextCursor || compareIds(replyId, thread.replies.at(-1).id) < 0
+  );
+}
+
 /** Builds a thread from a `response` that covers every reply of `previous`. */
 export function createThread(response, previous) {
   if (!previous) {

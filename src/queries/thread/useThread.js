@@ -1,5 +1,9 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import {
+  notifyManager,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useServices } from '@services/ServicesProvider';
 import {
   fetchThread,
@@ -11,6 +15,7 @@ import {
 } from './threadCache';
 import { appendPage, findReply } from './threadData';
 
+/** The query's `data` is null if the question is deleted or hidden from the viewer. */
 export function useThread(questionId, throughReplyId) {
   const { api } = useServices();
   const queryClient = useQueryClient();
@@ -34,33 +39,37 @@ export function useLoadReplyPage(questionId) {
   });
 }
 
-/** Returns a function that extends the thread until it has `replyId`, if that exists. */
+/** Returns a mutation that extends the thread through its `replyId` variable. */
 export function useLoadThroughReply(questionId) {
   const { api } = useServices();
   const queryClient = useQueryClient();
 
-  return useCallback(
-    async replyId => {
-      const isLoaded = () =>
-        findReply(queryClient.getQueryData(getThreadKey(questionId)), replyId);
+  function isLoaded(replyId) {
+    const thread = queryClient.getQueryData(getThreadKey(questionId));
+    return Boolean(findReply(thread, replyId));
+  }
 
-      if (!isLoaded()) {
+  async function requestReplies(through) {
+    const { replies, nextCursor } = await api.get(`/questions/${questionId}`, {
+      params: { through },
+    });
+    return { items: replies, nextCursor };
+  }
+
+  return useMutation({
+    async mutationFn(replyId) {
+      if (!isLoaded(replyId)) {
         await waitForThreadFetch(queryClient, questionId);
       }
-      if (!isLoaded()) {
-        await extendThread(queryClient, questionId, async () => {
-          const { replies, nextCursor } = await api.get(
-            `/questions/${questionId}`,
-            {
-              params: { through: replyId },
-            },
-          );
-          return { items: replies, nextCursor };
-        });
+      if (!isLoaded(replyId)) {
+        await extendThread(queryClient, questionId, () =>
+          requestReplies(replyId),
+        );
       }
+      // Observers are notified on a timer. Until then, the list lacks the reply.
+      await new Promise(resolve => notifyManager.schedule(resolve));
     },
-    [api, queryClient, questionId],
-  );
+  });
 }
 
 async function extendThread(queryClient, questionId, requestPage) {

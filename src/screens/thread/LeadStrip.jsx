@@ -1,10 +1,30 @@
 import { clsx } from 'clsx';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { Icon, Text } from '@components/common';
 
-export function LeadStrip({ leads, isPinned, onLeadPress }) {
+// Leaves part of the previous lead in view.
+const HIGHLIGHTED_LEAD_INSET = 48;
+
+export function LeadStrip({
+  leads,
+  highlightedReplyId,
+  isPinned,
+  onLeadPress,
+}) {
   const { t } = useTranslation('thread');
+  const scrollViewRef = useRef(null);
+
+  // The pinned strip is a second instance, which mounts scrolled to its start.
+  function handleLeadLayout(replyId, { x }) {
+    if (replyId === highlightedReplyId) {
+      scrollViewRef.current?.scrollTo({
+        x: x - HIGHLIGHTED_LEAD_INSET,
+        animated: false,
+      });
+    }
+  }
 
   return (
     <View
@@ -13,6 +33,7 @@ export function LeadStrip({ leads, isPinned, onLeadPress }) {
       className={clsx(isPinned && 'border-b border-line bg-page')}
     >
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="gap-2 px-4"
@@ -22,10 +43,20 @@ export function LeadStrip({ leads, isPinned, onLeadPress }) {
             key={replyId}
             role="link"
             aria-label={isAi ? `${t('ai.name')}: ${lead}` : lead}
+            onLayout={event =>
+              handleLeadLayout(replyId, event.nativeEvent.layout)
+            }
             onPress={() => onLeadPress(replyId)}
             className="py-2 active:opacity-70"
           >
-            <View className="min-h-9 min-w-11 max-w-56 flex-row items-center justify-center gap-1.5 rounded-full border border-line bg-card px-3.5 py-1">
+            <View
+              className={clsx(
+                'min-h-9 min-w-11 max-w-56 flex-row items-center justify-center gap-1.5 rounded-full border bg-card px-3.5 py-1',
+                replyId === highlightedReplyId
+                  ? 'border-action'
+                  : 'border-line',
+              )}
+            >
               {isAi && <Icon name="creation" size={16} color="ai" />}
               <Text variant="leadSmall" numberOfLines={1} className="shrink">
                 {lead}

@@ -1,14 +1,11 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Notice, Text } from '@components/common';
-import { BlockedPostLine } from '@components/member/BlockedPostLine';
 import { MemberLink } from '@components/member/MemberLink';
 import { PhotoStrip } from '@components/photo/PhotoStrip';
 import { PostText } from '@components/reply/PostText';
 import { PostTime } from '@components/reply/PostTime';
-import { useIsBlocked } from '@hooks/useIsBlocked';
 import { selectMemberId } from '@store/authSlice';
 import { FamiliarTopics } from './FamiliarTopics';
 import { FollowButton } from './FollowButton';
@@ -17,8 +14,6 @@ import { isOpenForReplies } from './questionState';
 export function QuestionHeader({ question }) {
   const { t } = useTranslation('thread');
   const viewerId = useSelector(selectMemberId);
-  const isBlocked = useIsBlocked(question.author);
-  const [isRevealed, setIsRevealed] = useState(false);
 
   if (question.status === 'deleted') {
     return (
@@ -29,9 +24,6 @@ export function QuestionHeader({ question }) {
         <Notice tone="neutral" message={t('question.deleted')} />
       </View>
     );
-  }
-  if (isBlocked && !isRevealed) {
-    return <BlockedPostLine onShow={() => setIsRevealed(true)} />;
   }
   return (
     <View className="gap-2.5">

@@ -1,20 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Pill } from '@components/common';
 import { LampButton } from '@components/reply/LampButton';
 import { OwnReplyLamp } from '@components/reply/OwnReplyLamp';
+import { useOpenComposer } from './composer/useOpenComposer';
 
 export function ReplyActions({ reply, isOwn, canReply, canSayBack }) {
   const { t } = useTranslation('thread');
-  const navigation = useNavigation();
-
-  function openComposer(params) {
-    navigation.navigate('Composer', {
-      questionId: reply.questionId,
-      ...params,
-    });
-  }
+  const openComposer = useOpenComposer(reply.questionId);
 
   if (reply.isAi) {
     return (
@@ -23,12 +16,12 @@ export function ReplyActions({ reply, isOwn, canReply, canSayBack }) {
           <Pill
             icon="reply"
             label={t('ai.buildOn')}
-            onPress={() => openComposer({ mode: 'buildOn', replyId: reply.id })}
+            onPress={() => openComposer('buildOn', reply.id)}
           />
           <Pill
             icon="plus"
             label={t('ai.another')}
-            onPress={() => openComposer({ mode: 'answer' })}
+            onPress={() => openComposer('answer')}
           />
         </View>
       )
@@ -49,7 +42,7 @@ export function ReplyActions({ reply, isOwn, canReply, canSayBack }) {
             isCompact
             label={t('reply')}
             className="-mr-2"
-            onPress={() => openComposer({ mode: 'reply', replyId: reply.id })}
+            onPress={() => openComposer('reply', reply.id)}
           />
         )}
       </View>
@@ -60,7 +53,7 @@ export function ReplyActions({ reply, isOwn, canReply, canSayBack }) {
           icon="message-reply-text-outline"
           label={t('sayBack')}
           className="mt-1"
-          onPress={() => openComposer({ mode: 'sayBack', replyId: reply.id })}
+          onPress={() => openComposer('sayBack', reply.id)}
         />
       )}
     </>

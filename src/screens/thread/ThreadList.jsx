@@ -1,12 +1,14 @@
 import { useRoute } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ErrorState, LoadingState } from '@components/common';
 import { usePullToRefresh } from '@hooks/usePullToRefresh';
 import { useMe } from '@queries/me';
 import { useLoadReplyPage } from '@queries/thread/useThread';
-import { NewRepliesPill } from './NewRepliesPill';
+import { FloatingPill } from './FloatingPill';
+import { canPostReply } from './questionState';
+import { ThreadFooter } from './ThreadPlaceholders';
 import { ThreadRow } from './ThreadRow';
 import { buildThreadRows, DIVIDER_ROW_INDEX } from './threadRows';
 import { useScrollToReply } from './useScrollToReply';
@@ -19,27 +21,29 @@ const VIEWABILITY_CONFIG = {
 };
 
 export function ThreadList({ query, onQuestionVisibilityChange }) {
+  const { t } = useTranslation('thread');
   const { data: thread, isFetching, refetch } = query;
   const { question, nextCursor } = thread;
   const { params } = useRoute();
-  const { blockedMemberIds } = useMe();
+  const me = useMe();
   const listRef = useRef(null);
   const [isListLoaded, setIsListLoaded] = useState(false);
 
   const rows = useMemo(
-    () => buildThreadRows(thread, blockedMemberIds),
-    [thread, blockedMemberIds],
+    () => buildThreadRows(thread, me.blockedMemberIds),
+    [thread, me.blockedMemberIds],
   );
   const pageLoad = useLoadReplyPage(question.id);
   const refreshProps = usePullToRefresh(() => refetch({ throwOnError: true }));
   const { unseenReplyIds, markRepliesSeen } = useUnseenReplies(thread);
-  const { scrollToReply, highlightedReplyId } = useScrollToReply({
-    questionId: question.id,
-    listRef,
-    rows,
-    isListLoaded,
-    isFetching,
-  });
+  const { scrollToReply, highlightedReplyId, isLoadingReply } =
+    useScrollToReply({
+      questionId: question.id,
+      listRef,
+      rows,
+      isListLoaded,
+      isFetching,
+    });
 
   // Each navigation makes a new `params` object, even to the same reply.
   useEffect(() => {
@@ -78,7 +82,8 @@ export function ThreadList({ query, onQuestionVisibilityChange }) {
           <ThreadRow
             row={item}
             question={question}
-            isHighlighted={item.id === highlightedReplyId}
+            canReply={canPostReply(question, me)}
+            highlightedReplyId={highlightedReplyId}
             isPinned={target === 'StickyHeader'}
             scrollToReply={scrollToReply}
           />
@@ -89,9 +94,11 @@ export function ThreadList({ query, onQuestionVisibilityChange }) {
             : undefined
         }
         ListFooterComponent={
-          nextCursor && (
-            <NextPageState error={pageLoad.error} onRetry={loadNextPage} />
-          )
+          <ThreadFooter
+            hasNextPage={Boolean(nextCursor)}
+            error={pageLoad.error}
+            onRetry={loadNextPage}
+          />
         }
         onLoad={() => setIsListLoaded(true)}
         onEndReached={loadNextPage}
@@ -100,20 +107,13 @@ export function ThreadList({ query, onQuestionVisibilityChange }) {
         onViewableItemsChanged={handleViewableItemsChanged}
         {...refreshProps}
       />
-      {unseenReplyIds.length > 0 && (
-        <NewRepliesPill
-          count={unseenReplyIds.length}
+      {isLoadingReply && <FloatingPill label={t('loadingReply')} />}
+      {!isLoadingReply && unseenReplyIds.length > 0 && (
+        <FloatingPill
+          label={t('newReplies', { count: unseenReplyIds.length })}
           onPress={showFirstUnseenReply}
         />
       )}
     </View>
-  );
-}
-
-function NextPageState({ error, onRetry }) {
-  return error ? (
-    <ErrorState error={error} onRetry={onRetry} />
-  ) : (
-    <LoadingState cardCount={1} className="px-4 pb-2.5" />
   );
 }

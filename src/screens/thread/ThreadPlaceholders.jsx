@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import {
   EmptyState,
   ErrorState,
   LoadingState,
+  QueryPlaceholder,
   StackScreen,
   Text,
 } from '@components/common';
+import { ComposerBar } from './ComposerBar';
 
 export function ThreadLoading({ query, title }) {
   return (
@@ -18,31 +20,42 @@ export function ThreadLoading({ query, title }) {
             {title}
           </Text>
         )}
-        {query.error ? (
-          <ErrorState error={query.error} onRetry={query.refetch} />
-        ) : (
-          <LoadingState cardCount={3} />
-        )}
+        <QueryPlaceholder query={query} />
       </ScrollView>
     </StackScreen>
   );
 }
 
-export function QuestionGone() {
+/** The state of the next page. After the last page, it leaves room for "Say it back". */
+export function ThreadFooter({ hasNextPage, error, onRetry }) {
+  if (!hasNextPage) {
+    return <View className="min-h-14" />;
+  }
+  return error ? (
+    <ErrorState error={error} onRetry={onRetry} />
+  ) : (
+    <LoadingState cardCount={1} className="px-4 pb-2.5" />
+  );
+}
+
+export function QuestionGone({ questionId }) {
   const { t } = useTranslation('thread');
   const navigation = useNavigation();
   return (
-    <StackScreen>
-      <EmptyState
-        icon="comment-off-outline"
-        title={t('gone.question')}
-        message={t('gone.reason')}
-        action={{
-          label: t('gone.back'),
-          variant: 'tonal',
-          onPress: () => navigation.goBack(),
-        }}
-      />
+    <StackScreen hasBottomInset={false}>
+      <ScrollView contentContainerClassName="grow">
+        <EmptyState
+          icon="comment-off-outline"
+          title={t('gone.question')}
+          message={t('gone.reason')}
+          action={{
+            label: t('gone.back'),
+            variant: 'tonal',
+            onPress: () => navigation.goBack(),
+          }}
+        />
+      </ScrollView>
+      <ComposerBar questionId={questionId} />
     </StackScreen>
   );
 }

@@ -1,14 +1,15 @@
 import { View } from 'react-native';
+import { CollapseIfBlocked } from '@components/member/CollapseIfBlocked';
 import { AiWaitingLine } from './AiWaitingLine';
 import { LeadStrip, RepliesHeading } from './LeadStrip';
 import { QuestionHeader } from './QuestionHeader';
-import { isOpenForReplies } from './questionState';
 import { ThreadReply } from './ThreadReply';
 
 export function ThreadRow({
   row,
   question,
-  isHighlighted,
+  canReply,
+  highlightedReplyId,
   isPinned,
   scrollToReply,
 }) {
@@ -16,7 +17,9 @@ export function ThreadRow({
     case 'question':
       return (
         <View className="px-4 pb-1">
-          <QuestionHeader question={question} />
+          <CollapseIfBlocked post={question}>
+            <QuestionHeader question={question} />
+          </CollapseIfBlocked>
         </View>
       );
     case 'waiting':
@@ -31,6 +34,7 @@ export function ThreadRow({
       return (
         <LeadStrip
           leads={row.leads}
+          highlightedReplyId={highlightedReplyId}
           isPinned={isPinned}
           onLeadPress={scrollToReply}
         />
@@ -41,10 +45,10 @@ export function ThreadRow({
           <ThreadReply
             reply={row.reply}
             askerId={question.author?.id}
-            canReply={isOpenForReplies(question)}
+            canReply={canReply}
             hasAskerResponse={row.hasAskerResponse}
             isOutdated={row.isOutdated}
-            isHighlighted={isHighlighted}
+            isHighlighted={row.id === highlightedReplyId}
             onQuotePress={scrollToReply}
           />
         </View>

@@ -25,8 +25,8 @@ function Thread({ questionId, replyId, title }) {
     useCallback(() => realtime.subscribe(questionId), [realtime, questionId]),
   );
 
-  if (query.error?.code === 'not_found') {
-    return <QuestionGone />;
+  if (query.data === null) {
+    return <QuestionGone questionId={questionId} />;
   }
   if (!query.data) {
     return <ThreadLoading query={query} title={title} />;
@@ -50,7 +50,7 @@ function Thread({ questionId, replyId, title }) {
         query={query}
         onQuestionVisibilityChange={setIsQuestionVisible}
       />
-      <ComposerBar question={question} />
+      <ComposerBar questionId={questionId} question={question} />
     </StackScreen>
   );
 }

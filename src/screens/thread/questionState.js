@@ -1,7 +1,12 @@
 import { MINUTE_MS } from '@lamplike/rules';
 
-export function isOpenForReplies({ status }) {
-  return status === 'open' || status === 'answered';
+/** `question` is undefined if it is gone. */
+export function isOpenForReplies(question) {
+  return ['open', 'answered'].includes(question?.status);
+}
+
+export function canPostReply(question, viewer) {
+  return isOpenForReplies(question) && !viewer.isSuspended;
 }
 
 /** Returns minutes until the AI guide starts, 0 once it is due, or null if it will not reply. */

@@ -15,19 +15,25 @@ export function buildThreadRows(thread, blockedMemberIds) {
   ];
 }
 
-function buildDivider({ question, replies, leads }, blockedMemberIds) {
-  if (question.replyCount === 0) {
+function buildDivider(thread, blockedMemberIds) {
+  if (thread.question.replyCount === 0) {
     return { type: 'waiting' };
   }
-  const blockedReplyIds = replies
-    .filter(reply => blockedMemberIds.includes(reply.author?.id))
-    .map(reply => reply.id);
-  const shownLeads = leads.filter(
-    lead => !blockedReplyIds.includes(lead.replyId),
-  );
-  return shownLeads.length < MIN_STRIP_LEAD_COUNT
+  const leads = excludeBlockedLeads(thread, blockedMemberIds);
+  return leads.length < MIN_STRIP_LEAD_COUNT
     ? { type: 'heading' }
-    : { type: 'leads', leads: shownLeads };
+    : { type: 'leads', leads };
+}
+
+/** A lead names no author, so one whose reply is not loaded counts as blocked. */
+function excludeBlockedLeads({ leads, replies }, blockedMemberIds) {
+  if (blockedMemberIds.length === 0) {
+    return leads;
+  }
+  const allowedReplyIds = replies
+    .filter(reply => !blockedMemberIds.includes(reply.author?.id))
+    .map(reply => reply.id);
+  return leads.filter(lead => allowedReplyIds.includes(lead.replyId));
 }
 
 function buildReplyRows({ question, replies }) {

@@ -1,10 +1,4 @@
-import {
-  useCallback,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-} from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '@components/common';
 import { useErrorToast } from '@hooks/useErrorToast';
@@ -27,23 +21,21 @@ export function useScrollToReply({
   const { t } = useTranslation('thread');
   const showToast = useToast();
   const showErrorToast = useErrorToast();
-  const loadThroughReply = useLoadThroughReply(questionId);
+  const {
+    mutate: loadThroughReply,
+    isPending,
+    variables: requestedReplyId,
+  } = useLoadThroughReply(questionId);
   // An object, so that a second request for the same reply scrolls again.
   const [target, setTarget] = useState(null);
-  const requestedReplyIdRef = useRef(null);
 
+  // mutate() runs only the callbacks of its latest call, so the last tap wins.
   const scrollToReply = useCallback(
-    async replyId => {
-      requestedReplyIdRef.current = replyId;
-      try {
-        await loadThroughReply(replyId);
-        if (requestedReplyIdRef.current === replyId) {
-          setTarget({ replyId });
-        }
-      } catch (error) {
-        showErrorToast(error, () => scrollToReply(replyId));
-      }
-    },
+    replyId =>
+      loadThroughReply(replyId, {
+        onSuccess: () => setTarget({ replyId }),
+        onError: error => showErrorToast(error, () => scrollToReply(replyId)),
+      }),
     [loadThroughReply, showErrorToast],
   );
 
@@ -77,5 +69,9 @@ export function useScrollToReply({
     }
   }, [target, isFetching]);
 
-  return { scrollToReply, highlightedReplyId: target?.replyId };
+  return {
+    scrollToReply,
+    highlightedReplyId: target?.replyId,
+    isLoadingReply: isPending && !rows.some(row => row.id === requestedReplyId),
+  };
 }

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { pressElement } from '../renderApp';
+import { advanceTime, pressElement } from '../renderApp';
 import {
   ASKER,
   buildQuestion,
@@ -9,7 +9,11 @@ import {
   GUIDE,
   QUESTION_ID,
 } from './builders';
-import { renderLoadedThread } from './renderThread';
+import {
+  pressButton,
+  renderLoadedThread,
+  THREAD_REQUEST,
+} from './renderThread';
 
 const REPLY_REQUEST = `POST /questions/${QUESTION_ID}/replies`;
 const THREAD = buildThreadResponse([buildReply('10')]);
@@ -17,10 +21,6 @@ const POSTED_REPLY = buildReply('11', {
   author: ASKER,
   body: 'What does the pushing?',
 });
-
-function pressButton(name) {
-  return pressElement(screen.getByRole('button', { name }));
-}
 
 async function submitReply() {
   await pressButton('Reply');
@@ -102,3 +102,47 @@ test.each([{ status: 'hidden' }, { status: 'deleted', author: null }])(
     expect(screen.queryByRole('button', { name: 'Reply' })).toBeNull();
   },
 );
+
+test('a suspended member is offered no reply button', async () => {
+  await renderLoadedThread(THREAD, { viewer: { isSuspended: true } });
+
+  expect(screen.getByText(/Your account is suspended/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Reply' })).toBeNull();
+});
+
+test('the asker’s composer opens without the analogy lead', async () => {
+  await renderLoadedThread(THREAD);
+
+  await pressButton('Add to the conversation');
+
+  expect(await screen.findByLabelText('Your follow-up')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('It’s like…')).toBeNull();
+});
+
+test('a link to a reply that is not loaded shows progress', async () => {
+  await renderLoadedThread(THREAD, { params: { replyId: '130' } });
+
+  expect(screen.getByText('Finding the reply…')).toBeOnTheScreen();
+});
+
+test('a link to a deleted reply says that it is gone', async () => {
+  const app = await renderLoadedThread(THREAD, { params: { replyId: '11' } });
+
+  await app.sendResponse(THREAD_REQUEST, THREAD);
+
+  expect(screen.getByText(/That reply is gone/)).toBeOnTheScreen();
+  expect(screen.queryByText('Finding the reply…')).toBeNull();
+});
+
+test('a linked reply is highlighted, not reported gone, once it loads', async () => {
+  const app = await renderLoadedThread(THREAD, { params: { replyId: '11' } });
+  const [request] = app.getPendingRequests(THREAD_REQUEST);
+  const data = buildThreadResponse([...THREAD.replies, POSTED_REPLY]);
+
+  // React renders here before the timer that notifies the query's observers.
+  await act(async () => request.resolve({ status: 200, data, headers: {} }));
+  await advanceTime();
+
+  expect(screen.queryByText(/That reply is gone/)).toBeNull();
+  expect(screen.getByTestId('reply-highlight')).toBeOnTheScreen();
+});

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { pressElement } from '../renderApp';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { advanceTime, pressElement } from '../renderApp';
 import {
   buildLampEvent,
   buildReply,
@@ -42,6 +42,17 @@ test('quick taps send one request at a time', async () => {
 
   expect(app.getPendingRequests(LIGHT_REQUEST)).toHaveLength(1);
   expect(app.getPendingRequests(UNLIGHT_REQUEST)).toHaveLength(0);
+});
+
+test('two taps before a re-render cancel each other', async () => {
+  await renderLoadedThread(THREAD);
+  await tapLamp();
+
+  fireEvent.press(getLamp());
+  fireEvent.press(getLamp());
+  await advanceTime();
+
+  expect(getLamp()).toHaveTextContent('Lit · 1');
 });
 
 test('light, unlight, light on a slow network ends lit without unlighting', async () => {

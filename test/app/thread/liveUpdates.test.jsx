@@ -7,6 +7,7 @@ import {
   QUESTION_ID,
 } from './builders';
 import {
+  refetchThread,
   renderLoadedThread,
   renderThread,
   THREAD_REQUEST,
@@ -14,6 +15,7 @@ import {
 
 const THREAD = buildThreadResponse([buildReply('10')]);
 const THREAD_CHANGED = { type: 'thread.changed', questionId: QUESTION_ID };
+const NOT_FOUND = { error: { code: 'not_found' } };
 const REPLY_CREATED = { type: 'reply.created', reply: buildReply('11') };
 
 test('a reply that arrives during the first load is kept', async () => {
@@ -100,10 +102,37 @@ test('a failed refetch is repeated within 30 s, even after another event', async
 
 test('a question that is hidden while it is open shows as gone', async () => {
   const app = await renderLoadedThread(THREAD);
-  await app.emitEvent(THREAD_CHANGED);
 
-  await app.sendResponse(THREAD_REQUEST, { error: { code: 'not_found' } }, 404);
+  await refetchThread(app, NOT_FOUND, 404);
 
   expect(screen.getByText('This question is gone')).toBeOnTheScreen();
   expect(screen.queryByText('Explanation 10')).toBeNull();
+});
+
+test('a late event does not bring back a question that is gone', async () => {
+  const app = await renderLoadedThread(THREAD);
+  await refetchThread(app, NOT_FOUND, 404);
+
+  await app.emitEvent(REPLY_CREATED);
+
+  expect(screen.getByText('This question is gone')).toBeOnTheScreen();
+});
+
+test('a network error does not bring back a question that is gone', async () => {
+  const app = await renderLoadedThread(THREAD);
+  await refetchThread(app, NOT_FOUND, 404);
+
+  await app.emitEvent(THREAD_CHANGED);
+  await app.failRequest(THREAD_REQUEST, 'ETIMEDOUT');
+
+  expect(screen.getByText('This question is gone')).toBeOnTheScreen();
+});
+
+test('a restored question shows again', async () => {
+  const app = await renderLoadedThread(THREAD);
+  await refetchThread(app, NOT_FOUND, 404);
+
+  await refetchThread(app, THREAD);
+
+  expect(screen.getByText('Explanation 10')).toBeOnTheScreen();
 });

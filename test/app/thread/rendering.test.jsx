@@ -1,15 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ReplyCard } from '@components/reply/ReplyCard';
-import { advanceTime, pressElement } from '../renderApp';
+import { advanceTime } from '../renderApp';
 import {
   buildLampEvent,
   buildQuestion,
   buildReply,
   buildThreadResponse,
   GUIDE,
-  QUESTION_ID,
 } from './builders';
 import {
+  pressButton,
+  refetchThread,
   renderLoadedThread,
   renderThread,
   THREAD_REQUEST,
@@ -59,18 +60,15 @@ test('a refetch without changes redraws no card', async () => {
   const app = await renderLoadedThread(THREAD);
   ReplyCard.mockClear();
 
-  await app.emitEvent({ type: 'thread.changed', questionId: QUESTION_ID });
-  await app.sendResponse(THREAD_REQUEST, JSON.stringify(THREAD));
+  await refetchThread(app, JSON.stringify(THREAD));
 
   expect(getRenderedReplyIds()).toEqual([]);
 });
 
 test('typing redraws no card', async () => {
   await renderLoadedThread(THREAD);
-  await pressElement(
-    screen.getByRole('button', { name: 'Add to the conversation' }),
-  );
-  const bodyField = await screen.findByLabelText('Your explanation');
+  await pressButton('Add to the conversation');
+  const bodyField = await screen.findByLabelText('Your follow-up');
   ReplyCard.mockClear();
 
   fireEvent.changeText(bodyField, 'Think of a hose.');
@@ -110,7 +108,7 @@ test("a blocked member's reply is folded until it is opened", async () => {
   });
   expect(screen.queryByText('Explanation 10')).toBeNull();
 
-  await pressElement(screen.getByRole('button', { name: 'Show' }));
+  await pressButton('Show');
 
   expect(screen.getByText('Explanation 10')).toBeOnTheScreen();
 });

@@ -1,22 +1,35 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { Button, FormScrollView, StackScreen } from '@components/common';
+import {
+  Button,
+  FormScrollView,
+  Notice,
+  StackScreen,
+} from '@components/common';
 import { DraftStatus } from '@components/draft/DraftStatus';
 import { ReferenceCard } from './ReferenceCard';
 import { ReplyFields } from './ReplyFields';
+import { createQuote } from './replyForm';
 import { ReplyPreview } from './ReplyPreview';
 import { useComposer } from './useComposer';
+import { useComposerTarget } from './useComposerTarget';
 
 /**
- * Params: `questionId`; `mode`, one of `answer`, `reply`, `buildOn`, `sayBack` and
- * `edit`; and, except for `answer`, the `replyId` that is answered or edited.
+ * Params: `questionId`, `mode` and `replyId`. The modes `answer` and `followUp` take
+ * no `replyId`; `reply`, `buildOn` and `sayBack` answer it; `edit` changes it.
  */
-export function ComposerScreen({ route }) {
+export function ComposerScreen({ route, navigation }) {
   const { t } = useTranslation('composer');
   const { mode } = route.params;
-  const { question, parentReply, quote, draft, submitDraft, isSubmitting } =
-    useComposer(route.params);
+  const { question, parentReply, editedReply, noticeName } = useComposerTarget(
+    route.params,
+  );
+  const { draft, submitDraft, isSubmitting } = useComposer(
+    route.params,
+    editedReply,
+  );
+  const quote = parentReply ? createQuote(parentReply) : editedReply?.replyTo;
   const [isPreviewing, setIsPreviewing] = useState(false);
 
   function togglePreview() {
@@ -56,6 +69,7 @@ export function ComposerScreen({ route }) {
     >
       {!draft.isLoading && (
         <FormScrollView>
+          {noticeName && <Notice message={t(`notices.${noticeName}`)} />}
           {isPreviewing && (
             <ReplyPreview
               control={draft.form.control}
@@ -69,7 +83,10 @@ export function ComposerScreen({ route }) {
           >
             <ReferenceCard question={question} parentReply={parentReply} />
             <ReplyFields draft={draft} mode={mode} />
-            <DraftStatus draft={draft} />
+            <DraftStatus
+              draft={draft}
+              onDiscarded={() => navigation.goBack()}
+            />
           </View>
         </FormScrollView>
       )}

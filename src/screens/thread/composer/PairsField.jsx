@@ -4,6 +4,7 @@ import {
   normalizeLine,
   TEXT_LIMITS,
 } from '@lamplike/rules';
+import { clsx } from 'clsx';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,6 +15,7 @@ import {
   Text,
   TextField,
 } from '@components/common';
+import { useIsNarrow } from '@hooks/useIsNarrow';
 import { AddPartPill } from './AddPartPill';
 
 // A counter under each of 16 short fields would bury them.
@@ -33,24 +35,7 @@ export function PairsField({ form, pairs, onAdd, onRemove }) {
       />
       {pairs.map((pair, index) => (
         <View key={pair.id} className="flex-row items-start">
-          <PairSideField
-            control={form.control}
-            index={index}
-            side="idea"
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => form.setFocus(`pairs.${index}.familiar`)}
-          />
-          <View className="h-[50px] justify-center px-1">
-            <Icon name="arrow-left-right" size={16} color="muted" />
-          </View>
-          <PairSideField
-            control={form.control}
-            index={index}
-            side="familiar"
-            returnKeyType="done"
-            submitBehavior="blurAndSubmit"
-          />
+          <PairInputs form={form} index={index} />
           <IconButton
             icon="close"
             color="muted"
@@ -68,6 +53,38 @@ export function PairsField({ form, pairs, onAdd, onRemove }) {
           <AddPartPill label={t('pairs.another')} onPress={onAdd} />
         </View>
       )}
+    </View>
+  );
+}
+
+function PairInputs({ form, index }) {
+  const isStacked = useIsNarrow();
+  const sideProps = {
+    control: form.control,
+    index,
+    className: clsx(!isStacked && 'flex-1'),
+  };
+
+  return (
+    <View
+      className={clsx('flex-1', isStacked ? 'pb-2.5' : 'flex-row items-start')}
+    >
+      <PairSideField
+        {...sideProps}
+        side="idea"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus(`pairs.${index}.familiar`)}
+      />
+      <View className={clsx('justify-center px-1', !isStacked && 'h-[50px]')}>
+        <Icon name="arrow-left-right" size={16} color="muted" />
+      </View>
+      <PairSideField
+        {...sideProps}
+        side="familiar"
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+      />
     </View>
   );
 }
@@ -94,7 +111,6 @@ function PairSideField({ control, index, side, ...inputProps }) {
       }
       multiline
       autoCapitalize="none"
-      className="flex-1"
       {...inputProps}
     />
   );

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Card, Icon, Text } from '@components/common';
 import { PhotoStrip } from '@components/photo/PhotoStrip';
@@ -11,14 +10,8 @@ import { createQuote } from './replyForm';
 
 /** What the member is answering. The question and `parentReply` each expand on a tap. */
 export function ReferenceCard({ question, parentReply }) {
-  const { t } = useTranslation('thread');
-
-  if (question.status === 'deleted') {
-    return (
-      <Card>
-        <Text color="muted">{t('question.deleted')}</Text>
-      </Card>
-    );
+  if (!question || question.status === 'deleted') {
+    return null;
   }
   return (
     <Card className="gap-2.5">

@@ -44,6 +44,14 @@ export function ReplyFields({ draft, mode }) {
     setAddedPart(part);
   }
 
+  function renderAddPill(part) {
+    return (
+      !shownParts.includes(part) && (
+        <AddPartPill label={t(`${part}.label`)} onPress={() => addPart(part)} />
+      )
+    );
+  }
+
   return (
     <>
       {shownParts.includes('analogyLead') && (
@@ -101,16 +109,12 @@ export function ReplyFields({ draft, mode }) {
         <PhotosField draft={draft} maxCount={COUNT_LIMITS.replyPhotos} />
       )}
       <View className="-my-1 flex-row flex-wrap gap-x-2">
+        {renderAddPill('analogyLead')}
         {pairs.length === 0 && (
           <AddPartPill label={t('thread:card.pairs')} onPress={addPair} />
         )}
-        {OPTIONAL_PARTS.filter(part => !shownParts.includes(part)).map(part => (
-          <AddPartPill
-            key={part}
-            label={t(`${part}.label`)}
-            onPress={() => addPart(part)}
-          />
-        ))}
+        {renderAddPill('analogyLimit')}
+        {renderAddPill('photos')}
       </View>
     </>
   );

@@ -26,7 +26,7 @@ export function ReplyPreview({ control, question, quote }) {
       <Text variant="small" color="muted">
         {t('preview.caption')}
       </Text>
-      <ReplyCard reply={reply} isAsker={question.author?.id === me.id} />
+      <ReplyCard reply={reply} isAsker={question?.author?.id === me.id} />
     </>
   );
 }

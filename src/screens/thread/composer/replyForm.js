@@ -1,11 +1,11 @@
 import {
   COUNT_LIMITS,
+  createExcerpt,
   normalizeBody,
   normalizeLead,
   normalizeLine,
   pairSchema,
   replySchema,
-  createExcerpt,
 } from '@lamplike/rules';
 import * as z from 'zod';
 import { createAttachedPhotos } from '@hooks/drafts/useDraftPhotos';
@@ -22,13 +22,6 @@ export const replyFormSchema = replySchema.omit({ replyToId: true }).extend({
     .max(COUNT_LIMITS.pairs, 'too_many')
     .transform(pairs => pairs.filter(Boolean)),
 });
-
-export function getDraftName({ mode, questionId, replyId }) {
-  if (mode === 'answer') {
-    return `answer/${questionId}`;
-  }
-  return mode === 'edit' ? `reply-edit/${replyId}` : `reply-to/${replyId}`;
-}
 
 export function createFormValues(editedReply) {
   return {

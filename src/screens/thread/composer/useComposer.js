@@ -1,51 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useDraftForm } from '@hooks/drafts/useDraftForm';
 import { useSubmitDraft } from '@hooks/drafts/useSubmitDraft';
 import { useEditReply, usePostReply } from '@queries/replies';
-import { findReply } from '@queries/thread/threadData';
-import { useThread } from '@queries/thread/useThread';
-import {
-  createFormValues,
-  createQuote,
-  getDraftName,
-  replyFormSchema,
-} from './replyForm';
+import { createFormValues, replyFormSchema } from './replyForm';
+import { getDraftName } from './threadDrafts';
 
-export function useComposer({ mode, questionId, replyId }) {
+/** The draft of the Composer's route `params`, and its submission. */
+export function useComposer(params, editedReply) {
+  const { mode, questionId, replyId } = params;
   const navigation = useNavigation();
-  const { data: thread } = useThread(questionId);
-  // A snapshot, so that the form survives the deletion of this reply.
-  const [targetReply] = useState(() => findReply(thread, replyId));
-  const editedReply = mode === 'edit' ? targetReply : undefined;
-  const parentReply = mode === 'edit' ? undefined : targetReply;
-
   const postReply = usePostReply(questionId);
   const editReply = useEditReply(questionId);
+
   const draft = useDraftForm({
-    draftName: getDraftName({ mode, questionId, replyId }),
+    draftName: getDraftName(params),
     schema: replyFormSchema,
     defaultValues: createFormValues(editedReply),
   });
   const submission = useSubmitDraft(draft, {
-    postId: editedReply?.id,
+    postId: mode === 'edit' ? replyId : undefined,
     createPost: (content, idempotencyKey) =>
-      postReply.mutateAsync({
-        content,
-        replyToId: parentReply?.id,
-        idempotencyKey,
-      }),
+      postReply.mutateAsync({ content, replyToId: replyId, idempotencyKey }),
     updatePost: (postId, content) =>
       editReply.mutateAsync({ replyId: postId, content }),
     onSubmitted: reply =>
       navigation.popTo('Thread', { questionId, replyId: reply.id }),
   });
 
-  return {
-    question: thread.question,
-    parentReply,
-    quote: parentReply ? createQuote(parentReply) : editedReply?.replyTo,
-    draft,
-    ...submission,
-  };
+  return { draft, ...submission };
 }
