@@ -138,19 +138,44 @@ describe('a code that the mail server refuses', () => {
 });
 
 describe('sign-in calls per IP address', () => {
-  function sendProxiedCall(clientAddress) {
+  const CLIENT_ADDRESS = '192.0.2.1';
+
+  function sendProxiedCall(path, forwardedFor = CLIENT_ADDRESS) {
     return server.guest.post(
-      '/auth/magic/verify',
-      { email: account.email, code: '123456' },
-      { 'X-Forwarded-For': clientAddress },
+      path,
+      { email: account.email, password: TEST_PASSWORD, code: '123456' },
+      { 'X-Forwarded-For': forwardedFor },
     );
   }
 
-  it('allows 300 for each client behind the proxy', async () => {
-    assert.deepEqual(
-      await countParallelStatuses(301, () => sendProxiedCall('192.0.2.1')),
-      { 401: 300, 429: 1 },
+  beforeEach(async () => {
+    await sendProxiedCall('/auth/magic/verify');
+    await server.database.query(sql`
+      UPDATE rate_limits SET points = 299 WHERE key LIKE 'signInCalls:%'`);
+  });
+
+  for (const [path, expectedStatus] of [
+    ['/auth/signup', 409],
+    ['/auth/login', 200],
+    ['/auth/magic/request', 202],
+    ['/auth/magic/verify', 401],
+  ]) {
+    it(`allows 300 calls to ${path}`, async () => {
+      assertStatus(await sendProxiedCall(path), expectedStatus);
+      assertError(await sendProxiedCall(path), 429, 'rate_limited');
+    });
+  }
+
+  it('counts each client behind the proxy separately', async () => {
+    await sendProxiedCall('/auth/login');
+    assertStatus(await sendProxiedCall('/auth/login', '192.0.2.2'), 200);
+  });
+
+  it('uses only the address that the trusted proxy appended', async () => {
+    await sendProxiedCall('/auth/login');
+    assertStatus(
+      await sendProxiedCall('/auth/login', `192.0.2.3, ${CLIENT_ADDRESS}`),
+      429,
     );
-    assertStatus(await sendProxiedCall('192.0.2.2'), 401);
   });
 });

@@ -109,6 +109,19 @@ describe('notifications', () => {
     });
   }
 
+  it('makes none for the reply or lamp of a blocked member', async () => {
+    assertStatus(await guide.put(`/me/blocks/${reader.id}`), 204);
+    await createReply(reader, question, { replyToId: reply.id });
+    await createLamp(reader, reply);
+    assert.deepEqual((await fetchNotifications(guide)).items, []);
+  });
+
+  it("still tells a blocked member about the blocker's lamp", async () => {
+    assertStatus(await reader.put(`/me/blocks/${guide.id}`), 204);
+    await createLamp(reader, reply);
+    assert.equal(await countNotifications(guide, reply), 1);
+  });
+
   it('keeps markup characters in the excerpt', async () => {
     const body = "a*b*c $5 and $10 <b>x</b> '; -- {{name}}";
     await createReply(guide, question, { body });

@@ -6,6 +6,7 @@ import {
   assertStatus,
 } from '../../../test/support/assertions.js';
 import {
+  createQuestion,
   VALID_QUESTION,
   VALID_REPLY,
 } from '../../../test/support/factories.js';
@@ -79,3 +80,11 @@ for (const [postType, path, content] of [
     });
   });
 }
+
+it('refuses the key of a reply for the same text under another question', async () => {
+  const headers = { 'Idempotency-Key': randomUUID() };
+  const sendReply = ({ id }) =>
+    guide.post(`/questions/${id}/replies`, VALID_REPLY, headers);
+  assertStatus(await sendReply(question), 201);
+  assertStatus(await sendReply(await createQuestion(reader)), 409);
+});
