@@ -1,10 +1,6 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-} from 'react-native-paper';
-import { COLORS, FONT_FAMILIES } from './theme';
+import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { COLORS } from './theme';
 
 export const PAPER_THEMES = {
   light: createPaperTheme(MD3LightTheme, COLORS.light),
@@ -16,21 +12,13 @@ export const NAVIGATION_THEMES = {
   dark: createNavigationTheme(DarkTheme, COLORS.dark),
 };
 
+/** Sets the colours of the Paper components in use: Switch and Modal. */
 function createPaperTheme(baseTheme, colors) {
   return {
     ...baseTheme,
-    fonts: configureFonts({ config: { fontFamily: FONT_FAMILIES.sans } }),
     colors: {
       ...baseTheme.colors,
       primary: colors.action,
-      onPrimary: colors['on-action'],
-      background: colors.page,
-      surface: colors.card,
-      surfaceVariant: colors.line,
-      onSurface: colors.ink,
-      onSurfaceVariant: colors.muted,
-      outline: colors['line-strong'],
-      error: colors.danger,
       backdrop: 'rgba(3, 7, 18, 0.55)',
     },
   };
