@@ -3,10 +3,10 @@ import { useConfirm } from '@components/common';
 import { useSetBlocked } from '@queries/blocks';
 import { useMutateWithRetry } from './useMutateWithRetry';
 
-export function useBlockMember({ id, nickname }) {
+export function useBlockMember({ id: memberId, nickname }) {
   const { t } = useTranslation('profile');
   const requestConfirmation = useConfirm();
-  const setBlocked = useMutateWithRetry(useSetBlocked(id));
+  const setBlocked = useMutateWithRetry(useSetBlocked());
 
   async function blockMember() {
     const isConfirmed = await requestConfirmation({
@@ -16,12 +16,15 @@ export function useBlockMember({ id, nickname }) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await setBlocked(true);
+      await setBlocked({ memberId, isBlocked: true });
     }
   }
 
   function unblockMember() {
-    return setBlocked(false, t('unblock.success', { nickname }));
+    return setBlocked(
+      { memberId, isBlocked: false },
+      t('unblock.success', { nickname }),
+    );
   }
 
   return { blockMember, unblockMember };

@@ -3,37 +3,34 @@ import { useConfirm } from '@components/common';
 import { useApplyModeration } from '@queries/moderation';
 import { useMutateWithRetry } from './useMutateWithRetry';
 
-/** `moderateTarget(action)` applies a moderator's action. 'hide' asks first. */
+/**
+ * `moderateTarget(action, successMessage)` applies a moderator's action. 'hide'
+ * and 'dismiss' require confirmation.
+ */
 export function useModerateTarget({ targetType, targetId }) {
   const { t } = useTranslation('moderation');
   const requestConfirmation = useConfirm();
-  const moderation = useApplyModeration();
-  const applyModeration = useMutateWithRetry(moderation);
-  const textOptions = { context: targetType };
+  const mutation = useApplyModeration();
+  const applyModeration = useMutateWithRetry(mutation);
 
-  function confirmHiding() {
+  function confirmAction(action) {
+    const textOptions = { context: targetType };
     return requestConfirmation({
-      title: t('hide.title', textOptions),
-      message: t('hide.message', textOptions),
-      confirmLabel: t('hide.label', textOptions),
-      isDestructive: true,
+      title: t(`${action}.title`, textOptions),
+      message: t(`${action}.message`, textOptions),
+      confirmLabel: t(`${action}.label`, textOptions),
+      isDestructive: action === 'hide',
     });
   }
 
-  async function moderateTarget(action) {
-    if (action !== 'hide' || (await confirmHiding())) {
-      await applyModeration(
-        { targetType, targetId, action },
-        t(`${action}.success`, textOptions),
-      );
+  async function moderateTarget(action, successMessage) {
+    if (action === 'restore' || (await confirmAction(action))) {
+      await applyModeration({ targetType, targetId, action }, successMessage);
     }
   }
 
-  // A recycled list row keeps the mutation state of its previous target.
-  const isPending =
-    moderation.isPending && moderation.variables.targetId === targetId;
   return {
     moderateTarget,
-    pendingAction: isPending ? moderation.variables.action : null,
+    pendingAction: mutation.isPending ? mutation.variables.action : null,
   };
 }

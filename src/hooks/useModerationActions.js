@@ -1,7 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useMeQuery } from '@queries/me';
 import { useModerateTarget } from './useModerateTarget';
-import { useReportContent } from './useReportContent';
 
 /**
  * Returns action menu entries for another member or their post: Report and, for
@@ -10,20 +10,21 @@ import { useReportContent } from './useReportContent';
 export function useModerationActions({ targetType, targetId, isHidden }) {
   const { t } = useTranslation('moderation');
   const { data: isModerator } = useMeQuery(me => me.isModerator);
-  const reportContent = useReportContent();
+  const navigation = useNavigation();
   const { moderateTarget } = useModerateTarget({ targetType, targetId });
   const action = isHidden ? 'restore' : 'hide';
 
   const reportEntry = {
     label: t('report.label'),
     icon: 'flag-outline',
-    onPress: () => reportContent({ targetType, targetId }),
+    onPress: () => navigation.navigate('Report', { targetType, targetId }),
   };
   const moderatorEntry = {
     label: t(`${action}.label`, { context: targetType }),
     icon: 'shield-outline',
     isDestructive: !isHidden,
-    onPress: () => moderateTarget(action),
+    onPress: () =>
+      moderateTarget(action, t(`${action}.success`, { context: targetType })),
   };
 
   if (!isModerator) {

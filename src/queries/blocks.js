@@ -10,13 +10,15 @@ export function useBlockedMembers() {
   });
 }
 
-/** The mutation takes true to block the member, and false to unblock. */
-export function useSetBlocked(memberId) {
+/** `memberId` is a mutation variable, because a retry can outlive a recycled row. */
+export function useSetBlocked() {
   const { api } = useServices();
   const queryClient = useQueryClient();
-  const path = `/me/blocks/${memberId}`;
   return useMutation({
-    mutationFn: isBlocked => (isBlocked ? api.put(path) : api.delete(path)),
+    mutationFn({ memberId, isBlocked }) {
+      const path = `/me/blocks/${memberId}`;
+      return isBlocked ? api.put(path) : api.delete(path);
+    },
     onSuccess: () => queryClient.invalidateQueries({ queryKey: ME_QUERY_KEY }),
   });
 }

@@ -9,6 +9,7 @@ export function useMemberProfile(memberId) {
     queryKey: ['members', memberId],
     queryFn: ({ signal }) => api.get(`/users/${memberId}`, { signal }),
     staleTime: 0,
+    meta: { isPersisted: true },
   });
 }
 

@@ -55,5 +55,9 @@ export function useApplyModeration() {
       // Awaited so that the item's buttons stay disabled until it leaves the queue.
       await queryClient.invalidateQueries({ queryKey: MODERATION_QUERY_KEY });
     },
+    onError() {
+      // The target may be deleted, or an unconfirmed request may have been applied.
+      queryClient.invalidateQueries({ queryKey: MODERATION_QUERY_KEY });
+    },
   });
 }

@@ -17,7 +17,7 @@ import { openFromProfile } from './support/profile.js';
 import { findCard, openThread } from './support/thread.js';
 
 async function submitDeletion(page, nickname) {
-  await findField(page, 'Type your nickname to confirm').fill(nickname);
+  await findField(page, /to confirm$/).fill(nickname);
   await findButton(page, 'Delete my account').click();
 }
 

@@ -8,7 +8,7 @@ import {
   StackScreen,
 } from '@components/common';
 import { useModerationQueue } from '@queries/moderation';
-import { QueueItem } from './QueueItem';
+import { getQueueItemKey, QueueItem } from './QueueItem';
 
 const QUEUE_STATES = ['open', 'hidden'];
 
@@ -32,7 +32,7 @@ export function ModeratorQueueScreen() {
       <PaginatedList
         key={queueState}
         list={queue}
-        keyExtractor={item => `${item.targetType}/${item.targetId}`}
+        keyExtractor={getQueueItemKey}
         renderItem={({ item }) => (
           <QueueItem item={item} queueState={queueState} />
         )}

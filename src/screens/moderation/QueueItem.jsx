@@ -10,9 +10,12 @@ const ACTIONS_BY_QUEUE_STATE = {
   hidden: ['restore'],
 };
 
+export function getQueueItemKey({ targetType, targetId }) {
+  return `${targetType}/${targetId}`;
+}
+
 export function QueueItem({ item, queueState }) {
   const { t } = useTranslation('moderation');
-  const { moderateTarget, pendingAction } = useModerateTarget(item);
   const { targetType, content, reports, reportCount } = item;
   const isAutoHidden = queueState === 'open' && content.status === 'hidden';
 
@@ -32,21 +35,36 @@ export function QueueItem({ item, queueState }) {
       {reportCount > 0 && (
         <Reports reports={reports} totalCount={reportCount} />
       )}
-      <View className="flex-row flex-wrap gap-2 pt-1">
-        {ACTIONS_BY_QUEUE_STATE[queueState].map(action => (
-          <Button
-            key={action}
-            variant={action === 'hide' ? 'danger' : 'tonal'}
-            isCompact
-            label={t(`${action}.label`, { context: targetType })}
-            isLoading={action === pendingAction}
-            isDisabled={pendingAction !== null}
-            className="grow"
-            onPress={() => moderateTarget(action)}
-          />
-        ))}
-      </View>
+      {/* The key resets the pending action when the list recycles this row. */}
+      <QueueActions
+        key={getQueueItemKey(item)}
+        item={item}
+        queueState={queueState}
+      />
     </Card>
+  );
+}
+
+// Success shows no toast: the item leaves the list, and a toast would cover the tabs.
+function QueueActions({ item, queueState }) {
+  const { t } = useTranslation('moderation');
+  const { moderateTarget, pendingAction } = useModerateTarget(item);
+
+  return (
+    <View className="flex-row flex-wrap gap-2 pt-1">
+      {ACTIONS_BY_QUEUE_STATE[queueState].map(action => (
+        <Button
+          key={action}
+          variant={action === 'hide' ? 'danger' : 'tonal'}
+          isCompact
+          label={t(`${action}.label`, { context: item.targetType })}
+          isLoading={action === pendingAction}
+          isDisabled={pendingAction !== null}
+          className="grow"
+          onPress={() => moderateTarget(action)}
+        />
+      ))}
+    </View>
   );
 }
 

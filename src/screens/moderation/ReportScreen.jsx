@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { normalizeBody, reportSchema, TEXT_LIMITS } from '@lamplike/rules';
+import { normalizeMultiline, reportSchema, TEXT_LIMITS } from '@lamplike/rules';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -35,7 +35,7 @@ export function ReportScreen({ route }) {
           label={t('report.reason')}
           placeholder={t('report.placeholder')}
           limits={TEXT_LIMITS.reportReason}
-          normalizeText={normalizeBody}
+          normalizeText={normalizeMultiline}
           variant="paragraph"
           multiline
           autoFocus

@@ -2,17 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Card, PaginatedList, Pill, Text } from '@components/common';
-import { useMemberAnswers } from '@queries/members';
-import { useMemberQuestions } from '@queries/questions';
 import { renderAnswer, renderQuestion } from './postRenderers';
 import { ProfileSummary } from './ProfileSummary';
 
 /** A public profile, followed by the member's answers or questions. */
-export function MemberProfile({ profile }) {
+export function MemberProfile({ profile, answers, questions }) {
   const { t } = useTranslation('profile');
   const [selectedTab, setSelectedTab] = useState('answers');
-  const answers = useMemberAnswers(profile.id);
-  const questions = useMemberQuestions(profile.id);
   const listPropsByTab = {
     answers: { list: answers, renderItem: renderAnswer },
     questions: { list: questions, renderItem: renderQuestion },

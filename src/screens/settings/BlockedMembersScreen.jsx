@@ -35,12 +35,13 @@ function BlockedMember({ member }) {
   const { t } = useTranslation('profile');
   const { unblockMember } = useBlockMember(member);
   return (
-    <Card className="flex-row items-center gap-2">
-      <MemberLink member={member} className="flex-1" />
+    <Card className="flex-row flex-wrap items-center justify-between gap-2">
+      <MemberLink member={member} className="max-w-full" />
       <Button
         variant="tonal"
         isCompact
         label={t('unblock.label')}
+        aria-label={t('unblock.accessibleLabel', { nickname: member.nickname })}
         onPress={unblockMember}
       />
     </Card>

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { accountDeletionSchema, TEXT_LIMITS } from '@lamplike/rules';
+import { accountDeletionSchema } from '@lamplike/rules';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
@@ -52,9 +52,7 @@ export function DeleteAccountScreen() {
         <TextField
           control={form.control}
           name="nickname"
-          label={t('nickname.label')}
-          hint={t('nickname.hint', { nickname })}
-          limits={TEXT_LIMITS.nickname}
+          label={t('confirmation', { nickname })}
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="done"

@@ -1,16 +1,22 @@
 import { Switch } from 'react-native-paper';
 import { Row } from '@components/common';
 
-/** The whole row is the touch target. Screen readers focus only the switch. */
-export function SwitchRow({ label, isOn, onChange, ...rowProps }) {
+/** The whole row is the touch target. For screen readers, the switch is the control. */
+export function SwitchRow({ label, description, isOn, onChange, ...rowProps }) {
   return (
     <Row
       accessible={false}
       role={undefined}
       tabIndex={-1}
       label={label}
+      description={description}
       accessory={
-        <Switch aria-label={label} value={isOn} onValueChange={onChange} />
+        <Switch
+          aria-label={label}
+          accessibilityHint={description}
+          value={isOn}
+          onValueChange={onChange}
+        />
       }
       onPress={() => onChange(!isOn)}
       {...rowProps}

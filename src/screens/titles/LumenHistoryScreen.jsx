@@ -2,13 +2,15 @@ import { useTranslation } from 'react-i18next';
 import {
   EmptyState,
   PaginatedList,
-  RelativeTime,
   Row,
   RowGroup,
   StackScreen,
 } from '@components/common';
 import { useLumenEntries } from '@queries/titles';
 import { LumenAmount } from './LumenAmount';
+
+// A relative age such as "6 d" can repeat for the rewards of two different days.
+const DATE_FORMAT = { year: 'numeric', month: 'short', day: 'numeric' };
 
 export function LumenHistoryScreen() {
   const { t } = useTranslation('titles');
@@ -32,7 +34,7 @@ export function LumenHistoryScreen() {
 }
 
 function LumenEntry({ entry }) {
-  const { t } = useTranslation('titles');
+  const { t, i18n } = useTranslation('titles');
   const { reason, titleId, amount, createdAt } = entry;
 
   return (
@@ -41,7 +43,10 @@ function LumenEntry({ entry }) {
         label={t(`reasons.${reason}`, {
           name: titleId && t(`names.${titleId}`),
         })}
-        description={<RelativeTime timestamp={createdAt} />}
+        description={new Date(createdAt).toLocaleDateString(
+          i18n.language,
+          DATE_FORMAT,
+        )}
         accessory={<LumenAmount amount={amount} />}
       />
     </RowGroup>

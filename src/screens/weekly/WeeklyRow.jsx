@@ -20,7 +20,9 @@ export function WeeklyRow({ row }) {
         isLast ? 'mb-2.5 rounded-b-2xl border-b pb-4' : 'pb-2',
       )}
     >
-      {isFirst && <SectionHeader section={section} />}
+      {isFirst && (
+        <SectionHeader section={section} isEmpty={members.length === 0} />
+      )}
       <View className="flex-row flex-wrap gap-2">
         {members.map(member => (
           <MemberChip key={member.id} member={member} />
@@ -30,7 +32,7 @@ export function WeeklyRow({ row }) {
   );
 }
 
-function SectionHeader({ section }) {
+function SectionHeader({ section, isEmpty }) {
   const { t } = useTranslation('weekly');
   return (
     <View className="gap-1.5 pb-3">
@@ -41,7 +43,7 @@ function SectionHeader({ section }) {
         </Text>
       </View>
       <Text variant="small" color="muted">
-        {t(`${section}.description`)}
+        {t(isEmpty ? 'emptySection' : `${section}.description`)}
       </Text>
     </View>
   );

@@ -4,7 +4,11 @@ function buildMembers(count) {
   return Array.from({ length: count }, (_, index) => ({ id: String(index) }));
 }
 
-test('an empty section has no rows', () => {
+test('a week without members has no rows', () => {
+  expect(buildWeeklyRows({ litTheMost: [], reliableGuides: [] })).toEqual([]);
+});
+
+test('an empty section keeps its row while the other section has members', () => {
   const rows = buildWeeklyRows({
     litTheMost: buildMembers(5),
     reliableGuides: [],
@@ -12,6 +16,7 @@ test('an empty section has no rows', () => {
 
   expect(rows).toMatchObject([
     { section: 'litTheMost', isFirst: true, isLast: true },
+    { section: 'reliableGuides', members: [], isFirst: true, isLast: true },
   ]);
 });
 

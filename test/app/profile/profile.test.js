@@ -7,11 +7,15 @@ function renderProfile(viewer) {
   return renderScreen('Tabs', { params: { screen: 'Profile' }, viewer });
 }
 
-async function openMemberMenu(viewer) {
-  const app = await renderScreen('MemberProfile', {
+function renderMemberProfile(viewer) {
+  return renderScreen('MemberProfile', {
     params: { memberId: GUIDE.id },
     viewer,
   });
+}
+
+async function openMemberMenu(viewer) {
+  const app = await renderMemberProfile(viewer);
   await app.sendResponse(`GET /users/${GUIDE.id}`, buildMe(GUIDE));
   await pressButton('Member options');
   return app;
@@ -68,4 +72,36 @@ test('a moderator suspends a member from their profile', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(
     'The member is suspended.',
   );
+});
+
+test('another member\'s profile is not headed "Mine" in Chinese', async () => {
+  await renderMemberProfile({ language: 'zh' });
+
+  expect(screen.getByRole('heading', { name: '成员主页' })).toBeOnTheScreen();
+});
+
+test("a member's answers are requested before their profile arrives", async () => {
+  const app = await renderMemberProfile();
+
+  expect(app.getPendingRequests(`GET /users/${GUIDE.id}/answers`)).toHaveLength(
+    1,
+  );
+});
+
+test('a recent lumen entry shows its date', async () => {
+  const app = await renderScreen('LumenHistory');
+  jest.setSystemTime(new Date(2027, 0, 6));
+  const entry = {
+    id: '1',
+    reason: 'daily_first_answer',
+    amount: 10,
+    createdAt: new Date(2027, 0, 4, 12).toISOString(),
+  };
+
+  await app.sendResponse('GET /me/lumens', {
+    items: [entry],
+    nextCursor: null,
+  });
+
+  expect(screen.getByText('Jan 4, 2027')).toBeOnTheScreen();
 });

@@ -26,7 +26,10 @@ export function buildMe(overrides) {
 
 /** Mounts the app with renderApp and navigates to the route `name`. */
 export async function renderScreen(name, { params, viewer } = {}) {
-  const app = await renderApp({ viewer: buildMe(viewer) });
+  // renderApp waits for an English heading, so `viewer.language` applies after it.
+  const app = await renderApp({
+    viewer: buildMe({ ...viewer, language: 'en' }),
+  });
   await app.sendResponse('GET /me', buildMe(viewer));
   await navigateTo(name, params);
   return app;

@@ -9,8 +9,8 @@ import { renderAnswer, renderQuestion } from './postRenderers';
 export function MyQuestionsScreen() {
   const questions = useMemberQuestions(useMe().id);
   return (
-    <Shelf
-      name="myQuestions"
+    <PostListScreen
+      keyPrefix="myQuestions"
       list={questions}
       renderItem={renderQuestion}
       emptyIcon="help-circle-outline"
@@ -22,8 +22,8 @@ export function MyQuestionsScreen() {
 export function MyAnswersScreen() {
   const answers = useMemberAnswers(useMe().id);
   return (
-    <Shelf
-      name="myAnswers"
+    <PostListScreen
+      keyPrefix="myAnswers"
       list={answers}
       renderItem={renderAnswer}
       emptyIcon="comment-outline"
@@ -35,8 +35,8 @@ export function MyAnswersScreen() {
 export function LitAnswersScreen() {
   const answers = useLitAnswers();
   return (
-    <Shelf
-      name="litAnswers"
+    <PostListScreen
+      keyPrefix="litAnswers"
       list={answers}
       renderItem={renderAnswer}
       emptyIcon="lamp"
@@ -45,8 +45,14 @@ export function LitAnswersScreen() {
   );
 }
 
-function Shelf({ name, list, renderItem, emptyIcon, emptyActionTab }) {
-  const { t } = useTranslation('profile', { keyPrefix: name });
+function PostListScreen({
+  keyPrefix,
+  list,
+  renderItem,
+  emptyIcon,
+  emptyActionTab,
+}) {
+  const { t } = useTranslation('profile', { keyPrefix });
   const navigation = useNavigation();
   const emptyAction = {
     label: t('emptyAction'),
