@@ -28,6 +28,7 @@ export function createApi({ baseUrl, adapter }) {
   async function sendRequest(method, url, { headers, ...config } = {}) {
     const token = authHandlers?.getToken();
     const wasOnline = onlineManager.isOnline();
+    const startTime = Date.now();
     const response = await client
       .request({
         method,
@@ -35,7 +36,9 @@ export function createApi({ baseUrl, adapter }) {
         headers: { ...getAuthHeaders(), ...headers },
         ...config,
       })
-      .catch(error => Promise.reject(createTransportError(error, wasOnline)));
+      .catch(error => {
+        throw createTransportError(error, wasOnline, Date.now() - startTime);
+      });
 
     serverClock.synchronize(response.headers.date);
     if (response.status < 400) {
@@ -69,8 +72,9 @@ export function createApi({ baseUrl, adapter }) {
   };
 }
 
-function createTransportError({ code, message }, wasOnline) {
-  if (code === axios.AxiosError.ETIMEDOUT) {
+function createTransportError({ code, message }, wasOnline, elapsedMs) {
+  // React Native on Android reports OkHttp's call timeout as a network error.
+  if (code === axios.AxiosError.ETIMEDOUT || elapsedMs >= REQUEST_TIMEOUT_MS) {
     return new ApiError({ code: 'timeout', message });
   }
   return new ApiError({ code: wasOnline ? 'unreachable' : 'offline', message });

@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@lamplike/rules';
 import { onlineManager } from '@tanstack/react-query';
-import { createApi } from './createApi';
+import { createApi, REQUEST_TIMEOUT_MS } from './createApi';
 
 const UNAUTHENTICATED_RESPONSE = {
   status: 401,
@@ -71,6 +71,17 @@ test.each([
     await expect(api.post('/questions')).rejects.toMatchObject(expected);
   },
 );
+
+test('a network error after REQUEST_TIMEOUT_MS is a timeout', async () => {
+  jest.useFakeTimers();
+  const { api, adapter } = createTestApi();
+  adapter.mockRejectedValue({ code: 'ERR_NETWORK' });
+
+  const request = api.get('/questions');
+  jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
+
+  await expect(request).rejects.toMatchObject({ code: 'timeout' });
+});
 
 test('a request is unconfirmed if the network drops after it was sent', async () => {
   const { api, adapter } = createTestApi();
