@@ -4,23 +4,19 @@ import { Icon, Text } from '@components/common';
 import { useDraftPhotoSource } from '@queries/photos';
 import { Thumbnail } from './Thumbnail';
 
+// The server refused the file itself, so a retry cannot succeed.
+const INVALID_FILE_STATUSES = [400, 413];
+
 /** `upload` is the photo's entry in `uploadsByFileName`. `number` starts at 1. */
 export function DraftPhotoTile({ photo, upload, number, onRetry, onRemove }) {
   const { t } = useTranslation('photos');
   const source = useDraftPhotoSource(photo);
-  const isUploading = upload?.progress !== undefined;
 
   return (
     <View className="w-24 shrink">
       <Thumbnail source={source}>
-        {isUploading && (
-          <UploadProgress
-            label={t('uploading', { number })}
-            progress={upload.progress}
-          />
-        )}
-        {!isUploading && !photo.url && (
-          <RetryButton label={t('retry', { number })} onPress={onRetry} />
+        {!photo.url && (
+          <UploadStatus upload={upload} number={number} onRetry={onRetry} />
         )}
       </Thumbnail>
       <Pressable
@@ -35,6 +31,32 @@ export function DraftPhotoTile({ photo, upload, number, onRetry, onRemove }) {
       </Pressable>
     </View>
   );
+}
+
+function UploadStatus({ upload, number, onRetry }) {
+  const { t } = useTranslation('photos');
+
+  if (upload?.progress !== undefined) {
+    return (
+      <UploadProgress
+        label={t('uploading', { number })}
+        progress={upload.progress}
+      />
+    );
+  }
+  if (INVALID_FILE_STATUSES.includes(upload?.error?.status)) {
+    return (
+      <View
+        accessible
+        role="img"
+        aria-label={t('invalid', { number })}
+        className="absolute inset-0 items-center justify-center bg-danger-soft/90"
+      >
+        <Icon name="alert-circle-outline" size={28} color="danger" />
+      </View>
+    );
+  }
+  return <RetryButton label={t('retry', { number })} onPress={onRetry} />;
 }
 
 function UploadProgress({ label, progress }) {
@@ -59,7 +81,7 @@ function UploadProgress({ label, progress }) {
   );
 }
 
-/** Leaves the photo visible: a draft written offline keeps this state for long. */
+/** Leaves the photo visible, because an offline draft stays in this state. */
 function RetryButton({ label, onPress }) {
   const { t } = useTranslation();
   return (

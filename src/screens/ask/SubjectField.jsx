@@ -2,7 +2,7 @@ import { removeDuplicates, SUBJECTS } from '@lamplike/rules';
 import { useImperativeHandle, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { BottomSheet, FieldError, FieldLabel, Pill } from '@components/common';
 import { SUBJECT_ICONS } from '@constants/subjectIcons';
 import { useMe } from '@queries/me';
@@ -17,7 +17,6 @@ export function SubjectField({ control }) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function openSheet() {
-    Keyboard.dismiss();
     setIsSheetVisible(true);
   }
 

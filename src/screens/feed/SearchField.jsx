@@ -3,9 +3,11 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, View } from 'react-native';
 import { TextBox } from '@components/common';
+import { useIsNarrow } from '@hooks/useIsNarrow';
 
 export function SearchField({ value, onChangeText, onClose }) {
   const { t } = useTranslation('feed');
+  const isNarrow = useIsNarrow();
 
   // The Feed is the first screen, so Android's back button would exit the app.
   useFocusEffect(
@@ -28,7 +30,7 @@ export function SearchField({ value, onChangeText, onClose }) {
         role="searchbox"
         icon="magnify"
         aria-label={t('search.label')}
-        placeholder={t('search.label')}
+        placeholder={t(isNarrow ? 'search.open' : 'search.label')}
         value={value}
         onChangeText={onChangeText}
         autoCapitalize="none"

@@ -1,7 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { listDraftKeys } from '@store/draftStorage';
-import { ASKER, GUIDE } from '../thread/builders';
+import { ASKER, buildThreadResponse, GUIDE } from '../thread/builders';
+import {
+  pressButton,
+  refetchThread,
+  renderLoadedThread,
+} from '../thread/renderThread';
 import {
   POST_REQUEST,
   pressLabel,
@@ -78,4 +83,19 @@ test('a failed write is shown', async () => {
   await typeText(TITLE_LABEL, 'What is entropy?');
 
   expect(screen.getByText(/Couldn’t save the draft/)).toBeOnTheScreen();
+});
+
+test('an edit keeps its text if the question is deleted on another phone', async () => {
+  const app = await renderLoadedThread(buildThreadResponse([]));
+  jest.setSystemTime(new Date(QUESTION.createdAt));
+  await pressButton('Question options');
+  await pressButton('Edit');
+  await typeText(TITLE_LABEL, 'What is entropy?');
+
+  await refetchThread(app, { error: { code: 'not_found' } }, 404);
+
+  expect(screen.getByText(/can no longer be edited/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(TITLE_LABEL)).toHaveDisplayValue(
+    'What is entropy?',
+  );
 });

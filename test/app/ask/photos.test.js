@@ -54,6 +54,19 @@ test('Retry uploads only the photo that failed', async () => {
   expect(fileNames).toEqual(['a.jpg', 'b.jpg', 'a.jpg']);
 });
 
+test('an invalid file is marked and has no Retry', async () => {
+  const app = await renderFilledAsk();
+  app.photos.uploadFile.mockResolvedValue({
+    status: 400,
+    data: JSON.stringify({ error: { code: 'photo_corrupt' } }),
+  });
+
+  await pressLabel('Gallery');
+
+  expect(screen.getByLabelText('Photo 1 can’t be attached')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Retry uploading photo 1')).toBeNull();
+});
+
 test('a question is not posted without its failed photo', async () => {
   const app = await renderFailedUpload();
 
