@@ -4,7 +4,9 @@ import {
   isAnyOf,
 } from '@reduxjs/toolkit';
 import { Image } from 'expo-image';
+import { i18n } from '@locales/i18n';
 import { removePersistedCache } from '@queries/client/persistence';
+import { getDeviceLanguage } from '@utils/deviceLocale';
 import {
   accountDeleted,
   authSlice,
@@ -52,6 +54,11 @@ function createSessionMiddleware() {
         Image.clearMemoryCache(),
         Image.clearDiskCache(),
       ]),
+  });
+  // The sign-in screens have no language setting, and a new account inherits theirs.
+  startListening({
+    actionCreator: signedOut,
+    effect: () => i18n.changeLanguage(getDeviceLanguage()),
   });
 
   return middleware;

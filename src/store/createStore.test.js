@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Image } from 'expo-image';
+import { i18n } from '@locales/i18n';
 import { selectAuth, sessionExpired, signedIn, signedOut } from './authSlice';
 import { createStore } from './createStore';
 
@@ -37,6 +38,15 @@ test('starts signed out if the stored session is corrupt', async () => {
     isRestored: true,
     token: null,
   });
+});
+
+test('signing out restores the phone’s language', async () => {
+  const store = await createRestoredStore();
+  await i18n.changeLanguage('ko');
+
+  store.dispatch(signedOut());
+
+  expect(i18n.language).toBe('en');
 });
 
 describe.each([signedOut(), sessionExpired()])('$type', action => {

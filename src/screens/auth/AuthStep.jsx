@@ -14,7 +14,7 @@ export function AuthStep({ title, description, exitAction, children }) {
       )}
       <FormScrollView className="mx-2">
         <View className="mb-2 gap-2">
-          <Text role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+          <Text role="heading" variant="display">
             {title}
           </Text>
           <Text color="muted">{description}</Text>

@@ -16,7 +16,7 @@ export function BrandHeader() {
       >
         <Icon name="lamp-lit" size={54} color="lamp" />
       </View>
-      <Text role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+      <Text role="heading" variant="display">
         {t('common:appName')}
       </Text>
       <Text color="muted" className="text-center">

@@ -4,27 +4,22 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import {
-  Button,
-  FormScrollView,
-  Notice,
-  Screen,
-  Text,
-} from '@components/common';
+import { Button, FormScrollView, Notice, Screen } from '@components/common';
 import { useFormSubmit } from '@hooks/useFormSubmit';
 import { useSignIn } from '@queries/auth';
 import { selectAuth } from '@store/authSlice';
+import { AuthLink } from './AuthLink';
 import { BrandHeader } from './BrandHeader';
 import { CredentialFields } from './CredentialFields';
 import { LegalLinks } from './LegalLinks';
 
-export function SignInScreen({ navigation }) {
+export function SignInScreen({ navigation, route }) {
   const { t } = useTranslation('auth');
   const { hasSessionExpired, isAccountDeleted } = useSelector(selectAuth);
   const signIn = useSignIn();
   const form = useForm({
     resolver: zodResolver(signInSchema),
-    defaultValues: { email: '', password: '' },
+    values: { email: route.params?.email ?? '', password: '' },
   });
   const submitForm = useFormSubmit(form, signIn.mutateAsync);
 
@@ -71,17 +66,11 @@ export function SignInScreen({ navigation }) {
             label={t('signIn.requestCode')}
             onPress={() => navigateWithEmail('CodeRequest')}
           />
-          <View className="flex-row flex-wrap items-center justify-center">
-            <Text variant="small" color="muted">
-              {t('signIn.newHere')}
-            </Text>
-            <Button
-              variant="text"
-              isCompact
-              label={t('signIn.createAccount')}
-              onPress={() => navigateWithEmail('SignUp')}
-            />
-          </View>
+          <AuthLink
+            prompt={t('signIn.newHere')}
+            label={t('signIn.createAccount')}
+            onPress={() => navigateWithEmail('SignUp')}
+          />
         </View>
         <LegalLinks />
       </FormScrollView>

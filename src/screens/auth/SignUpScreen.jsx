@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Button, Text } from '@components/common';
 import { useFormSubmit } from '@hooks/useFormSubmit';
 import { useSignUp } from '@queries/auth';
+import { AuthLink } from './AuthLink';
 import { AuthStep } from './AuthStep';
 import { CredentialFields } from './CredentialFields';
 import { LegalLinks } from './LegalLinks';
 
-export function SignUpScreen({ route }) {
+export function SignUpScreen({ navigation, route }) {
   const { t } = useTranslation('auth');
   const signUp = useSignUp();
   const form = useForm({
@@ -29,6 +30,13 @@ export function SignUpScreen({ route }) {
       <Text variant="caption" color="muted" className="text-center">
         {t('signUp.consent')}
       </Text>
+      <AuthLink
+        prompt={t('signUp.alreadyMember')}
+        label={t('signIn.submit')}
+        onPress={() =>
+          navigation.popTo('SignIn', { email: form.getValues('email') })
+        }
+      />
       <LegalLinks />
     </AuthStep>
   );

@@ -44,6 +44,19 @@ describe('sessions', () => {
     await expectText('No questions yet — ask the first one');
   });
 
+  test('sign-up hands its address back to sign-in', async () => {
+    await renderOnFake(server);
+    await pressText('Create an account');
+    await typeText('E-mail', 'sam@example.org');
+
+    await pressText('Sign in');
+
+    expect(screen.getByLabelText('Forgot it?')).toBeOnTheScreen();
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(
+      'sam@example.org',
+    );
+  });
+
   test('a mailed code leads a new address to onboarding', async () => {
     await renderOnFake(server);
 
