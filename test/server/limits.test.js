@@ -64,6 +64,16 @@ for (const [rateName, limit, sendRequest, successStatus] of [
   });
 }
 
+it('counts unlighting toward the limit on lamps', async () => {
+  const member = await createMember(server);
+  await consumePoints('lamps', member, 600);
+  assertError(
+    await member.delete(`/replies/${reply.id}/lamp`),
+    429,
+    'rate_limited',
+  );
+});
+
 for (const [rateName, limit, path, content] of [
   ['questions', 20, '/questions', VALID_QUESTION],
   ['replies', 120, `/questions/${question.id}/replies`, VALID_REPLY],

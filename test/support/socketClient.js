@@ -7,7 +7,8 @@ export async function openSocket(baseUrl, options) {
   const socket = new WebSocket(`${baseUrl.replace('http', 'ws')}/ws`, options);
   const recorder = createRecorder();
   socket.on('message', data => recorder.addItem(JSON.parse(data)));
-  const closeCode = new Promise(resolve => socket.on('close', resolve));
+  const closeRecorder = createRecorder();
+  socket.on('close', code => closeRecorder.addItem(code));
   await once(socket, 'open');
 
   /** Resolves to the oldest message of `type` that no earlier call returned. */
@@ -15,12 +16,17 @@ export async function openSocket(baseUrl, options) {
     return recorder.waitForItem(message => message.type === type);
   }
 
+  /** Resolves to the close code, or rejects if the socket stays open. */
+  async function waitForClose() {
+    return closeRecorder.items[0] ?? closeRecorder.waitForItem(() => true);
+  }
+
   return {
     socket,
     messages: recorder.items,
     sendMessage: message => socket.send(JSON.stringify(message)),
     waitForMessage,
-    waitForClose: () => closeCode,
+    waitForClose,
   };
 }
 

@@ -183,6 +183,15 @@ describe('password change', () => {
     assertStatus(await member.get('/me'), 200);
   });
 
+  it("closes the other sessions' sockets", async () => {
+    const socket = await connectMember(await openSecondSession(member));
+    await sendPasswordChange(member, TEST_PASSWORD);
+    assert.equal(
+      await socket.waitForClose(),
+      SOCKET_CLOSE_CODES.unauthenticated,
+    );
+  });
+
   it('applies one of two parallel changes from different sessions', async () => {
     const clients = [member, await openSecondSession(member)];
     assert.deepEqual(

@@ -233,6 +233,12 @@ describe('blocks', () => {
     assert.deepEqual(await fetchIds(member, '/me/blocks'), []);
   });
 
+  it('keeps a block if another member unblocks the same one', async () => {
+    const otherMember = await createMember(server);
+    assertStatus(await otherMember.delete(blockPath), 204);
+    assert.deepEqual(await fetchIds(member, '/me/blocks'), [blockedMember.id]);
+  });
+
   it('pages from the newest block to the oldest', async () => {
     const newestMember = await createMember(server);
     await member.put(`/me/blocks/${newestMember.id}`);

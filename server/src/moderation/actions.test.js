@@ -120,6 +120,18 @@ describe('Hide', () => {
     );
   });
 
+  it('prevents lamps under a hidden question', async () => {
+    await applyModeration(moderator, 'hide', 'question', question);
+    assertStatus(await asker.post(`/replies/${reply.id}/lamp`), 403);
+  });
+
+  it("omits a reply's author from its quotes", async () => {
+    await createReply(reader, question, { replyToId: reply.id });
+    await applyModeration(moderator, 'hide', 'reply', reply);
+    const { replies } = await fetchBody(reader, questionPath);
+    assert.equal(replies[0].replyTo.author, null);
+  });
+
   it('prevents lamps, even from a moderator', async () => {
     await applyModeration(moderator, 'hide', 'reply', reply);
     assertError(

@@ -256,6 +256,11 @@ describe('/questions/:id/follow', () => {
     );
   });
 
+  it("is kept after another member's DELETE", async () => {
+    assertStatus(await asker.delete(followPath), 204);
+    assert.equal(await isFollowing(guide), true);
+  });
+
   it('ends with one DELETE after a repeated PUT', async () => {
     assertStatus(await guide.put(followPath), 204);
     assertStatus(await guide.delete(followPath), 204);

@@ -226,6 +226,16 @@ describe('deleting a member who used every feature', () => {
     assert.deepEqual(await findTablesContaining(server, personalValues), []);
   });
 
+  it('leaves no interest or time zone in any table', async () => {
+    const profile = { interests: ['philosophy'], timezone: 'Asia/Seoul' };
+    assertStatus(await guide.patch('/me', profile), 200);
+    await deleteAccount(guide);
+    assert.deepEqual(
+      await findTablesContaining(server, ['philosophy', 'Asia/Seoul']),
+      [],
+    );
+  });
+
   it("leaves only posts, lamps and other members' notifications", async () => {
     await deleteAccount(guide);
     assert.deepEqual(await findColumnsReferencingMember(server, guide), [
