@@ -57,7 +57,7 @@ export function getEnglishPages({ AI_DELAY_MINUTES, AI_SEND_PHOTOS }) {
             'Your account: e-mail address, nickname, interests, time zone, language and notification choices, and when each sign-in began and was last used. Passwords, sign-in codes and sign-in tokens are stored on the server only as hashes.',
             'Your activity: questions, replies, photos, lamps, titles, lumens, notifications, followed questions, blocked members and reports. Location and other metadata are removed from photos before they are stored.',
             'To limit abuse, sign-in attempts are counted under a hash of your e-mail or IP address for about a day at most. Lamplike’s own logs hold neither address.',
-            'Your phone keeps your sign-in, your drafts and recently opened threads.',
+            'Your phone keeps your sign-in, your drafts and recently viewed content.',
           ],
         },
         {
