@@ -3,9 +3,9 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 export const PASSWORD_RESET_WINDOW_MS = 15 * MINUTE_MS;
-export const QUESTION_EDIT_WINDOW_MS = 30 * MINUTE_MS;
 export const SIGN_IN_CODE_LIFETIME_MS = 10 * MINUTE_MS;
-export const UNLIGHT_WINDOW_MS = 24 * HOUR_MS;
+const QUESTION_EDIT_WINDOW_MS = 30 * MINUTE_MS;
+const UNLIGHT_WINDOW_MS = 24 * HOUR_MS;
 
 /** `now` must be server time: a phone's clock can be wrong. */
 export function canEditQuestion({ createdAt, hasReceivedHumanReply }, now) {

@@ -33,7 +33,7 @@ export const subjectSchema = z.enum(SUBJECTS, {
   error: issue => (issue.input ? 'invalid' : 'required'),
 });
 
-export const familiarTopicSchema = createTextSchema(
+const familiarTopicSchema = createTextSchema(
   normalizeLine,
   TEXT_LIMITS.familiarTopic,
 );
