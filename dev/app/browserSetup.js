@@ -37,4 +37,6 @@ export function stubPhoneApis() {
   AccessibilityInfo.announceForAccessibilityWithOptions = () => {};
   AccessibilityInfo.sendAccessibilityEvent = () => {};
   BackHandler.addEventListener = () => ({ remove() {} });
+  // react-native-web always resolves to true.
+  AccessibilityInfo.isScreenReaderEnabled = async () => false;
 }

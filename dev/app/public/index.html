@@ -63,6 +63,11 @@
         outline: none;
       }
 
+      /* Tailwind's reset overrides placeholderTextColor. */
+      #root ::placeholder {
+        color: var(--placeholderTextColor);
+      }
+
       /* A phone grows a multiline field with its text. */
       textarea {
         field-sizing: content;
