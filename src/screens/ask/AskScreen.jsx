@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, FormScrollView, TabScreen } from '@components/common';
 import { DraftStatus } from '@components/draft/DraftStatus';
@@ -31,9 +32,12 @@ export function AskScreen({ navigation }) {
     ...useQuestionMutations(),
     onSubmitted: openQuestion,
   });
+  // A key of the form, so the next question starts at the top with no field open.
+  const [askedQuestionId, setAskedQuestionId] = useState(null);
   useSuggestedTitle(draft);
 
   function openQuestion({ id: questionId }) {
+    setAskedQuestionId(questionId);
     // Going back from the thread leads to the Feed instead of an empty form.
     navigation.navigate('Feed', { askedQuestionId: questionId });
     navigation.navigate('Thread', { questionId });
@@ -52,7 +56,7 @@ export function AskScreen({ navigation }) {
       }
     >
       {!draft.isLoading && (
-        <FormScrollView>
+        <FormScrollView key={askedQuestionId}>
           <SuspensionNotice />
           <QuestionFields
             draft={draft}

@@ -1,7 +1,9 @@
+import { screen } from '@testing-library/react-native';
 import { ASKER, buildQuestion } from '../thread/builders';
 import {
   POST_REQUEST,
   pressLabel,
+  QUESTION,
   renderFilledAsk,
   typeText,
 } from './renderAsk';
@@ -31,4 +33,17 @@ test('a half-typed topic is posted', async () => {
   await typeText('Things I know well', 'baking');
 
   expect(await postAndGetTopics(app)).toEqual(['baking']);
+});
+
+test('the topic field is closed for the next question', async () => {
+  const app = await renderFilledAsk();
+  await pressLabel('Add');
+  await pressLabel('Post');
+  await app.sendResponse(POST_REQUEST, QUESTION, 201);
+
+  await pressLabel('Back');
+  await pressLabel('Ask');
+
+  expect(screen.getByText('Things I know well')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Things I know well')).toBeNull();
 });
