@@ -2,6 +2,7 @@ import {
   COUNT_LIMITS,
   normalizeBody,
   normalizeLead,
+  normalizeMultiline,
   TEXT_LIMITS,
 } from '@lamplike/rules';
 import { useState } from 'react';
@@ -100,7 +101,7 @@ export function ReplyFields({ draft, mode }) {
           note={t('optional')}
           hint={t('analogyLimit.hint')}
           limits={TEXT_LIMITS.analogyLimit}
-          normalizeText={normalizeBody}
+          normalizeText={normalizeMultiline}
           multiline
           autoFocus={addedPart === 'analogyLimit'}
         />

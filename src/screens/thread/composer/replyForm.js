@@ -4,6 +4,7 @@ import {
   normalizeBody,
   normalizeLead,
   normalizeLine,
+  normalizeMultiline,
   pairSchema,
   replySchema,
 } from '@lamplike/rules';
@@ -43,7 +44,7 @@ export function createPreviewContent(values) {
     analogyLead: normalizeLead(values.analogyLead),
     body: normalizeBody(values.body),
     pairs: values.pairs.filter(pair => !isBlankPair(pair)).map(normalizePair),
-    analogyLimit: normalizeBody(values.analogyLimit),
+    analogyLimit: normalizeMultiline(values.analogyLimit),
     photoUrls: values.photos.map(photo => photo.url).filter(Boolean),
   };
 }

@@ -33,7 +33,7 @@ test('the preview has the content that will be posted', () => {
     analogyLead: "It's like a seesaw ",
     body: '\n    indented line\r\nnext line ',
     pairs: [{ idea: ' mass', familiar: 'a\nchild' }, BLANK_PAIR],
-    analogyLimit: 'A seesaw has two seats. ',
+    analogyLimit: '  A seesaw has two seats. ',
   };
 
   expect(createPreviewContent(values)).toEqual(replyFormSchema.parse(values));
