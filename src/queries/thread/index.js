@@ -1,2 +1,0 @@
-export { setThreadQuestion } from './threadCache';
-export { useThread } from './useThread';
