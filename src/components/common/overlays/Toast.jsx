@@ -1,9 +1,11 @@
+import { clsx } from 'clsx';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '@hooks/useAnnouncement';
+import { useIsNarrow } from '@hooks/useIsNarrow';
 import { Button } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
 import { Icon } from '../display/Icon';
@@ -22,13 +24,9 @@ const ICON_PROPS_BY_TONE = {
 export function Toast({ message, tone = 'info', action, onDismiss }) {
   const { t } = useTranslation();
   const { top, left, right } = useSafeAreaInsets();
-  const durationMs = action ? DURATION_WITH_ACTION_MS : DURATION_MS;
+  const isNarrow = useIsNarrow();
   useAnnouncement(message);
-
-  useEffect(() => {
-    const timer = setTimeout(onDismiss, durationMs);
-    return () => clearTimeout(timer);
-  }, [durationMs, onDismiss]);
+  useAutoDismiss(Boolean(action), onDismiss);
 
   function handleActionPress() {
     onDismiss();
@@ -49,7 +47,10 @@ export function Toast({ message, tone = 'info', action, onDismiss }) {
           <Text
             role="alert"
             variant="small"
-            className="min-w-0 grow basis-36 py-2"
+            className={clsx(
+              'min-w-0 grow py-2',
+              isNarrow ? 'w-full' : 'basis-36',
+            )}
           >
             {message}
           </Text>
@@ -72,6 +73,20 @@ export function Toast({ message, tone = 'info', action, onDismiss }) {
       </View>
     </Animated.View>
   );
+}
+
+/** With a screen reader, reaching an action takes too long for any timeout. */
+function useAutoDismiss(hasAction, onDismiss) {
+  useEffect(() => {
+    const durationMs = hasAction ? DURATION_WITH_ACTION_MS : DURATION_MS;
+    const timer = setTimeout(onDismiss, durationMs);
+    AccessibilityInfo.isScreenReaderEnabled().then(isEnabled => {
+      if (isEnabled && hasAction) {
+        clearTimeout(timer);
+      }
+    });
+    return () => clearTimeout(timer);
+  }, [hasAction, onDismiss]);
 }
 
 const styles = StyleSheet.create({

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@lamplike/rules';
 import {
   act,
   fireEvent,
@@ -134,3 +135,23 @@ test('a toast is announced each time it is shown', async () => {
     ['Posted.', { queue: true }],
   ]);
 });
+
+test.each([
+  { hasAction: false, hasScreenReader: true, expectedCount: 0 },
+  { hasAction: true, hasScreenReader: false, expectedCount: 0 },
+  { hasAction: true, hasScreenReader: true, expectedCount: 1 },
+])(
+  '$expectedCount toasts remain after a minute (action: $hasAction, screen reader: $hasScreenReader)',
+  async ({ hasAction, hasScreenReader, expectedCount }) => {
+    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(
+      hasScreenReader,
+    );
+    const showToast = renderOverlayHook(useToast);
+    const action = hasAction ? { label: 'Retry' } : undefined;
+    await runTransition(() => showToast({ message: 'Not posted.', action }));
+
+    await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+
+    expect(screen.queryAllByRole('alert')).toHaveLength(expectedCount);
+  },
+);
