@@ -63,8 +63,8 @@
         outline: none;
       }
 
-      /* Tailwind's reset overrides placeholderTextColor. */
-      #root ::placeholder {
+      /* Tailwind's compiled reset gives an empty field a low-contrast colour. */
+      #root :placeholder-shown {
         color: var(--placeholderTextColor);
       }
 

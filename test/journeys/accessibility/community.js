@@ -6,6 +6,7 @@ import {
   createQuestion,
   createReply,
 } from '../../support/factories.js';
+import { grantLumens } from '../../support/lumens.js';
 import { createModerator, createReport } from '../../support/moderation.js';
 import { createPhoto } from '../../support/photos.js';
 import { createAiReply } from '../../support/threads.js';
@@ -48,6 +49,7 @@ export async function createCommunity(server) {
   }
 
   await createQuestion(viewer, { title: OWN_QUESTION_TITLE });
+  await grantLumens(server, viewer, 300);
   await createReport(asker, 'reply', analogy);
   assertStatus(await viewer.put(`/me/blocks/${blockedMember.id}`), 204);
   return viewer;

@@ -30,8 +30,14 @@ export const PROFILE_STEPS = [
     expectedText: 'Lighthouse of Wisdom',
   },
   {
+    screenName: 'TitleShop',
+    stateName: 'purchase dialog',
+    openScreen: page => clickButtons(page, 'Buy Lighthouse of Wisdom'),
+    expectedText: 'It costs 300 lumens',
+  },
+  {
     screenName: 'LumenHistory',
-    openScreen: page => clickButtons(page, 'History'),
+    openScreen: page => clickButtons(page, 'Cancel', 'History'),
     expectedText: 'First answer of the day',
   },
   {
