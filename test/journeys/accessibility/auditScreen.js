@@ -6,6 +6,8 @@ import {
   findOverflowingElements,
   findSmallTargets,
   isOpaque,
+  isThemeApplied,
+  waitForNextFrame,
 } from './browserChecks.js';
 
 const COLOR_RULE_IDS = ['color-contrast', 'link-in-text-block'];
@@ -56,6 +58,26 @@ async function waitUntilSettled(page, expectedText) {
 }
 
 async function runAxe(page, colorScheme, ruleIds) {
-  await page.emulateMedia({ colorScheme });
+  await switchTheme(page, colorScheme);
   return page.evaluate(findAxeViolations, ruleIds);
+}
+
+/**
+ * Chromium drops a media query's change event if a render reads the query first,
+ * so the change is repeated until the app has received it.
+ */
+async function switchTheme(page, colorScheme) {
+  const otherScheme = colorScheme === 'dark' ? 'light' : 'dark';
+  await expect
+    .poll(async () => {
+      await emulateColorScheme(page, otherScheme);
+      await emulateColorScheme(page, colorScheme);
+      return page.evaluate(isThemeApplied);
+    }, `the ${colorScheme} theme is applied`)
+    .toBe(true);
+}
+
+async function emulateColorScheme(page, colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(waitForNextFrame);
 }

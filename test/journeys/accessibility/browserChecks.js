@@ -3,8 +3,6 @@
 
 /** Runs `ruleIds`, or axe's default rules, and lists the serious violations. */
 export async function findAxeViolations(ruleIds) {
-  // After a theme change, colours passed as props update in the next frame.
-  await new Promise(requestAnimationFrame);
   const { passes, violations } = await window.axe.run({
     runOnly: ruleIds,
     resultTypes: ['violations'],
@@ -19,6 +17,22 @@ export async function findAxeViolations(ruleIds) {
     .flatMap(({ id, nodes }) =>
       nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`),
     );
+}
+
+export function waitForNextFrame() {
+  return new Promise(requestAnimationFrame);
+}
+
+/** True if the page colour from useThemeColors equals the stylesheet's. */
+export function isThemeApplied() {
+  const [propColor, classColor] = [
+    '#root [style*=background-color]',
+    '.bg-page',
+  ].map(
+    selector =>
+      getComputedStyle(document.querySelector(selector)).backgroundColor,
+  );
+  return propColor === classColor;
 }
 
 export function isOpaque(element) {
