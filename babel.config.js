@@ -26,5 +26,9 @@ module.exports = {
     ['babel-preset-expo', { jsxImportSource: 'nativewind' }],
     'nativewind/babel',
   ],
-  plugins: [['module-resolver', { alias }]],
+  plugins: [
+    ['module-resolver', { alias }],
+    // Leaves Paper's unused components out of the bundle.
+    'react-native-paper/babel',
+  ],
 };
