@@ -28,7 +28,8 @@ module.exports = {
   ],
   plugins: [
     ['module-resolver', { alias }],
-    // Leaves Paper's unused components out of the bundle.
+    // Leaves Paper's unused components out of the bundle. Importing a name that
+    // it cannot map, such as MD3LightTheme, brings them all back.
     'react-native-paper/babel',
   ],
 };

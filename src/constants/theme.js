@@ -38,6 +38,8 @@ export const COLORS = {
   },
 };
 
+export const BACKDROP_COLOR = 'rgba(3, 7, 18, 0.55)';
+
 /**
  * Each key is also a Tailwind font: `font-sans-bold`. Choose a weight by family
  * only: Android replaces an asset font with Roboto once `fontWeight` is set.

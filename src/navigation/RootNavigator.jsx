@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'react-native';
 import { useSelector } from 'react-redux';
-import { NAVIGATION_THEMES } from '@constants/libraryThemes';
+import { NAVIGATION_THEMES } from '@constants/navigationThemes';
 import { useThemeName } from '@hooks/useThemeColors';
 import { NewPasswordScreen } from '@screens/auth/NewPasswordScreen';
 import { OnboardingScreen } from '@screens/auth/OnboardingScreen';

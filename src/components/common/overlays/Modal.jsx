@@ -2,10 +2,12 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { Modal as PaperModal, Portal } from 'react-native-paper';
+import { BACKDROP_COLOR } from '@constants/theme';
 import { useHideBackground } from './ModalBackground';
 
 // Screen readers skip transparent views, and Paper fades in for 220 ms.
 const FOCUS_DELAY_MS = 300;
+const MODAL_THEME = { colors: { backdrop: BACKDROP_COLOR } };
 
 /**
  * On opening, dismisses the keyboard and moves screen reader focus to `titleRef`.
@@ -33,6 +35,7 @@ export function Modal({ isVisible, titleRef, ...modalProps }) {
     <Portal>
       <PaperModal
         visible={isVisible}
+        theme={MODAL_THEME}
         overlayAccessibilityLabel={t('dismiss')}
         {...modalProps}
       />

@@ -1,6 +1,4 @@
 import { PaperProvider } from 'react-native-paper';
-import { PAPER_THEMES } from '@constants/libraryThemes';
-import { useThemeName } from '@hooks/useThemeColors';
 import { ActionMenuProvider } from './ActionMenuProvider';
 import { ConfirmProvider } from './ConfirmProvider';
 import { ModalBackground } from './ModalBackground';
@@ -8,10 +6,9 @@ import { ToastProvider } from './ToastProvider';
 
 /** ToastProvider is outermost so that toasts draw above Paper's portals. */
 export function OverlayProviders({ children }) {
-  const themeName = useThemeName();
   return (
     <ToastProvider>
-      <PaperProvider theme={PAPER_THEMES[themeName]}>
+      <PaperProvider>
         <ModalBackground>
           <ConfirmProvider>
             <ActionMenuProvider>{children}</ActionMenuProvider>
