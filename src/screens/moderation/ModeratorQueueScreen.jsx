@@ -38,7 +38,6 @@ export function ModeratorQueueScreen() {
         )}
         emptyState={
           <EmptyState
-            icon="shield-check-outline"
             title={t(`${queueState}.emptyTitle`)}
             message={t(`${queueState}.emptyMessage`)}
           />

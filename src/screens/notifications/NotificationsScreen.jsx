@@ -37,11 +37,7 @@ export function NotificationsScreen() {
         list={notifications}
         renderItem={({ item }) => <NotificationCard notification={item} />}
         emptyState={
-          <EmptyState
-            icon="bell-outline"
-            title={t('empty.title')}
-            message={t('empty.message')}
-          />
+          <EmptyState title={t('empty.title')} message={t('empty.message')} />
         }
       />
     </StackScreen>

@@ -13,7 +13,6 @@ export function MyQuestionsScreen() {
       keyPrefix="myQuestions"
       list={questions}
       renderItem={renderQuestion}
-      emptyIcon="help-circle-outline"
       emptyActionTab="Ask"
     />
   );
@@ -26,7 +25,6 @@ export function MyAnswersScreen() {
       keyPrefix="myAnswers"
       list={answers}
       renderItem={renderAnswer}
-      emptyIcon="comment-outline"
       emptyActionTab="Feed"
     />
   );
@@ -39,19 +37,12 @@ export function LitAnswersScreen() {
       keyPrefix="litAnswers"
       list={answers}
       renderItem={renderAnswer}
-      emptyIcon="lamp"
       emptyActionTab="Feed"
     />
   );
 }
 
-function PostListScreen({
-  keyPrefix,
-  list,
-  renderItem,
-  emptyIcon,
-  emptyActionTab,
-}) {
+function PostListScreen({ keyPrefix, list, renderItem, emptyActionTab }) {
   const { t } = useTranslation('profile', { keyPrefix });
   const navigation = useNavigation();
   const emptyAction = {
@@ -66,7 +57,6 @@ function PostListScreen({
         renderItem={renderItem}
         emptyState={
           <EmptyState
-            icon={emptyIcon}
             title={t('emptyTitle')}
             message={t('emptyMessage')}
             action={emptyAction}

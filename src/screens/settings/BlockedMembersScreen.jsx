@@ -21,7 +21,6 @@ export function BlockedMembersScreen() {
         renderItem={({ item }) => <BlockedMember member={item} />}
         emptyState={
           <EmptyState
-            icon="account-cancel-outline"
             title={t('blocked.emptyTitle')}
             message={t('blocked.emptyMessage')}
           />

@@ -23,7 +23,6 @@ export function LumenHistoryScreen() {
         renderItem={({ item }) => <LumenEntry entry={item} />}
         emptyState={
           <EmptyState
-            icon="history"
             title={t('history.emptyTitle')}
             message={t('history.emptyMessage')}
           />
