@@ -2,6 +2,7 @@ import axe from 'axe-core';
 import { expect } from '../support/fixtures.js';
 import { findText } from '../support/locators.js';
 import {
+  countClosingModals,
   findAxeViolations,
   findOverflowingElements,
   findSmallTargets,
@@ -48,12 +49,15 @@ export async function auditScreen(page, label, expectedText) {
   });
 }
 
-/** Contrast measured during a fade-in would be too low. */
+/** Contrast measured during a fade would be wrong. */
 async function waitUntilSettled(page, expectedText) {
   const textElement = findText(page, expectedText).last();
   await expect
     .poll(() => textElement.evaluate(isOpaque), `"${expectedText}" is shown`)
     .toBe(true);
+  await expect
+    .poll(() => page.getByTestId('modal').evaluateAll(countClosingModals))
+    .toBe(0);
   await expect(page.getByRole('progressbar')).toHaveCount(0);
 }
 

@@ -44,6 +44,13 @@ export function isOpaque(element) {
   return true;
 }
 
+/** Paper keeps a closed modal mounted, without pointer events, until it has faded out. */
+export function countClosingModals(modals) {
+  return modals.filter(
+    modal => getComputedStyle(modal).pointerEvents === 'none',
+  ).length;
+}
+
 export function findOverflowingElements(elements) {
   const horizontalScrollers = elements.filter(
     element => getComputedStyle(element).overflowX === 'auto',
